@@ -1,0 +1,6 @@
+export interface MediaSettings {
+  directory: string;
+  signingKey: string;
+  /** The module that conversion threads start from. */
+  workerFile: URL;
+}

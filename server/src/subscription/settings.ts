@@ -1,0 +1,3 @@
+export interface StoreSettings {
+  productIds: string[];
+}
