@@ -13,9 +13,19 @@ CREATE TABLE profile (
   premium_until timestamptz(3),
   push_opt_in boolean NOT NULL DEFAULT false,
   push_token text,
+  -- The session of the device that the push token belongs to.
+  push_session bytea,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   CHECK ((display_name IS NULL) = (age_confirmed_at IS NULL))
 );
+CREATE INDEX ON profile USING hash (push_token);
+
+-- All that one watcher may know of another.
+CREATE FUNCTION public_profile(p profile) RETURNS json
+LANGUAGE sql STABLE AS $$
+  SELECT json_build_object(
+    'id', p.id, 'displayName', p.display_name, 'bio', p.bio, 'photoKey', p.photo_key)
+$$;
 
 -- The one definition of "is premium". It ends by the clock, with or without word from a store.
 CREATE FUNCTION is_premium(premium_until timestamptz, at_time timestamptz) RETURNS boolean
@@ -29,3 +39,9 @@ CREATE TABLE session (
 );
 CREATE INDEX ON session (profile_id);
 CREATE INDEX ON session (expires_at);
+
+-- Kept until the identity token that carried it has expired, so that the token signs in once.
+CREATE TABLE spent_nonce (
+  nonce_hash bytea PRIMARY KEY,
+  keep_until timestamptz(3) NOT NULL
+);
