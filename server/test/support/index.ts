@@ -1,0 +1,4 @@
+export * from './client';
+export * from './clock';
+export * from './testServer';
+export { ZILKER_PARK } from './watchers';
