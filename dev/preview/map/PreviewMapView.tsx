@@ -1,0 +1,72 @@
+import type { Map as MapLibre } from 'maplibre-gl';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+} from 'react';
+import { CAMERA_MOVE_MS, type MapViewProps } from '@/services/device/mapView';
+import { createMap, toMapLibreCamera } from './createMap';
+import { BY_APP, setZoomAnchor, watchLongPresses, watchMoves } from './gestures';
+import { PreviewMarker } from './PreviewMarker';
+import { drawShapes } from './shapeLayers';
+
+const ignore = () => {};
+
+export function PreviewMapView({
+  ref,
+  initialCamera,
+  markers,
+  shapes,
+  still = false,
+  zoomsOnCenter = false,
+  coveredBelow = 0,
+  onMove = ignore,
+  onLongPress = ignore,
+}: MapViewProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const created = useRef<MapLibre>(null);
+  const [firstCamera] = useState(initialCamera);
+  // Null until its style has loaded, before which it takes no layers.
+  const [map, setMap] = useState<MapLibre | null>(null);
+  const reportMove = useEffectEvent(onMove);
+  const reportLongPress = useEffectEvent(onLongPress);
+
+  useLayoutEffect(() => {
+    if (!container.current) return;
+    const fresh = createMap(container.current, firstCamera, still);
+    created.current = fresh;
+    watchMoves(fresh, (move) => reportMove(move));
+    watchLongPresses(fresh, (point) => reportLongPress(point));
+    fresh.once('style.load', () => setMap(fresh));
+    return () => {
+      setMap(null);
+      fresh.remove();
+    };
+  }, [firstCamera, still]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo(camera, animated) {
+      const duration = animated ? CAMERA_MOVE_MS : 0;
+      created.current?.easeTo({ ...toMapLibreCamera(camera), duration }, BY_APP);
+    },
+  }));
+
+  useEffect(() => {
+    if (map) drawShapes(map, shapes);
+  }, [map, shapes]);
+
+  useEffect(() => {
+    if (map && !still) setZoomAnchor(map, zoomsOnCenter);
+  }, [map, still, zoomsOnCenter]);
+
+  const style = { '--covered-below': `${coveredBelow}px`, pointerEvents: still ? 'none' : 'auto' };
+  return (
+    <div ref={container} className="preview-map" style={style as CSSProperties}>
+      {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,123 @@
+import type {
+  ExpressionSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+import { DEEPEST_TILE, TILE_FOLDER } from '../../basemap/tiles';
+
+// Zooms here are MapLibre's, which are one less than the app's.
+
+export const LAND = '#F3F1E6';
+export const MAP_FONT = ['Inter_500Medium'];
+
+const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
+  ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
+
+// Shores are good to a few hundred metres, so water pales where that would mislead.
+const WATER = byZoom(11, '#B9DAF3', 14, '#DFEBF0');
+
+const from = (layer: string) => ({ id: layer, source: 'basemap', 'source-layer': layer });
+
+const fill = (layer: string, color: string | ExpressionSpecification): FillLayerSpecification => ({
+  ...from(layer),
+  type: 'fill',
+  paint: { 'fill-color': color },
+});
+
+const line = (
+  layer: string,
+  [minzoom, maxzoom]: [number, number],
+  paint: LineLayerSpecification['paint'],
+): LineLayerSpecification => ({
+  ...from(layer),
+  type: 'line',
+  minzoom,
+  maxzoom,
+  layout: { 'line-join': 'round' },
+  paint,
+});
+
+const isDue: ExpressionSpecification = ['<=', ['get', 'from'], ['zoom']];
+
+const names = (
+  layer: string,
+  color: string,
+  layout: SymbolLayerSpecification['layout'],
+  maxzoom = 24,
+): SymbolLayerSpecification => ({
+  ...from(layer),
+  type: 'symbol',
+  maxzoom,
+  filter: isDue,
+  layout: { 'text-field': ['get', 'name'], 'text-font': MAP_FONT, 'text-max-width': 7, ...layout },
+  paint: { 'text-color': color, 'text-halo-color': '#FFFFFF99', 'text-halo-width': 1.2 },
+});
+
+const capitals = { 'text-transform': 'uppercase', 'text-letter-spacing': 0.14 } as const;
+const people: ExpressionSpecification = ['get', 'people'];
+const builtUpRadius = (scale: number): ExpressionSpecification => [
+  '*',
+  scale,
+  ['^', ['min', people, 1_500_000], 0.45],
+];
+
+export const basemapStyle = (): StyleSpecification => ({
+  version: 8,
+  sources: {
+    basemap: {
+      type: 'vector',
+      tiles: [`${location.origin}/${TILE_FOLDER}/{z}-{x}-{y}.pbf`],
+      maxzoom: DEEPEST_TILE,
+    },
+  },
+  layers: [
+    { id: 'sea', type: 'background', paint: { 'background-color': WATER } },
+    fill('land', LAND),
+    fill('greatLakes', WATER),
+    fill('usLand', LAND),
+    {
+      ...from('towns'),
+      id: 'builtUp',
+      type: 'circle',
+      minzoom: 5,
+      maxzoom: 11,
+      filter: ['>', people, 4000],
+      paint: {
+        'circle-color': '#E6DDC8',
+        'circle-blur': 0.7,
+        'circle-opacity': byZoom(5, 0, 6, 0.7, 9.5, 0.7, 11, 0),
+        'circle-radius': [
+          'interpolate',
+          ['exponential', 2],
+          ['zoom'],
+          5,
+          builtUpRadius(0.012),
+          11,
+          builtUpRadius(0.77),
+        ],
+      },
+    },
+    line('countyLines', [5.5, 13], {
+      'line-color': byZoom(5.5, LAND, 7, '#DDD8C6'),
+      'line-width': byZoom(6, 0.7, 11, 1.4),
+    }),
+    line('rivers', [2.5, 12], {
+      'line-color': '#A9D1F0',
+      'line-width': byZoom(3, 0.6, 7, 1.6, 11, 4),
+      'line-opacity': byZoom(10.5, 1, 12, 0),
+    }),
+    fill('lakes', WATER),
+    line('stateLines', [0, 14], { 'line-color': '#C3BBA6', 'line-width': byZoom(2, 0.6, 8, 1.6) }),
+    line('borders', [0, 12], { 'line-color': '#A69D88', 'line-width': byZoom(1, 0.7, 8, 2) }),
+    names('seaNames', '#46749E', { 'text-size': 12, 'text-letter-spacing': 0.08 }, 11),
+    names('stateNames', '#8A816B', { ...capitals, 'text-size': byZoom(3, 9, 6, 13) }, 7),
+    names('towns', '#4D493F', {
+      'text-size': ['step', people, 11, 20_000, 12, 150_000, 13, 800_000, 14],
+      'text-padding': 10,
+      'symbol-sort-key': ['-', people],
+    }),
+    names('countryNames', '#6F6754', { ...capitals, 'text-size': 12, 'text-max-width': 12 }, 3),
+  ],
+});
