@@ -12,4 +12,13 @@ export const mediaEndpoints = defineEndpoints({
     response: uploadSchema,
     creates: true,
   },
+  getMedia: {
+    method: 'get',
+    path: '/media/:key/:file',
+    summary: 'The JPEG or MP4 behind a signed link from a post or profile, whole or by range',
+    access: 'public',
+    params: z.object({ key: z.string(), file: z.string() }),
+    // A link that is not exactly as signed is simply not found.
+    query: z.object({ expires: z.coerce.number().catch(0), signature: z.string().catch('') }),
+  },
 });

@@ -1,0 +1,25 @@
+import { LIMITS, type MediaFormat, SERVED_PHOTO_EDGE } from '@nestwick/contract';
+import sharp from 'sharp';
+import { Unusable } from './task';
+import { within } from './within';
+
+/** Leaves a 16:9 picture's shorter side enough to fill an 89-point square at 3x. */
+const THUMB_EDGE = 480;
+
+// No file is converted twice, so a cache would only hold memory.
+sharp.cache(false);
+
+/** An upright sRGB JPEG and its thumbnail. sharp writes no metadata unless it is asked to. */
+export async function convertPhoto(bytes: Buffer, format: MediaFormat) {
+  const { width, height, icc } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  if (width * height > LIMITS.photoPixels) throw new Unusable('tooManyPixels');
+
+  const jpeg = format === 'heic' ? await (await import('./heic')).heicToJpeg(bytes, icc) : bytes;
+  // Some cameras write JPEGs that draw warnings and are whole.
+  const photo = await sharp(jpeg, { autoOrient: true, failOn: 'error' })
+    .resize(within(SERVED_PHOTO_EDGE))
+    .jpeg({ quality: 84 })
+    .toBuffer();
+  const thumb = await sharp(photo).resize(within(THUMB_EDGE)).jpeg({ quality: 78 }).toBuffer();
+  return { photo, thumb };
+}
