@@ -48,7 +48,7 @@ export async function refusal(call) {
 export async function allPages(client, path: string) {
   const items = [];
   const separator = path.includes('?') ? '&' : '?';
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await ok(client.get(`${path}${separator}cursor=${cursor}`));
     items.push(...page.items);
     cursor = page.nextCursor;
