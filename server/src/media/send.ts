@@ -10,7 +10,6 @@ export async function sendStoredFile(
 ) {
   const headers = {
     'Cache-Control': `private, max-age=${file.cacheSeconds}, immutable`,
-    'Cross-Origin-Resource-Policy': 'cross-origin',
   };
   const failure = await new Promise<SendFailure | undefined>((done) =>
     response.sendFile(file.path, { root: file.directory, headers }, done),
