@@ -25,6 +25,7 @@ CREATE VIEW bonded AS
 CREATE TABLE mute (
   user_id uuid NOT NULL REFERENCES profile ON DELETE CASCADE,
   muted_id uuid NOT NULL REFERENCES profile ON DELETE CASCADE,
+  seq bigint GENERATED ALWAYS AS IDENTITY,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, muted_id),
   CHECK (user_id <> muted_id)
