@@ -9,7 +9,7 @@ import { DEEPEST_TILE, TILE_FOLDER } from '../../basemap/tiles';
 
 // Zooms here are MapLibre's, which are one less than the app's.
 
-export const LAND = '#F3F1E6';
+export const LAND = '#EFF2E1';
 export const MAP_FONT = ['Inter_500Medium'];
 
 const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
@@ -17,6 +17,12 @@ const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
 
 // Shores are good to a few hundred metres, so water pales where that would mislead.
 const WATER = byZoom(11, '#B9DAF3', 14, '#DFEBF0');
+
+const TINTS = ['#E8F0DA', '#F5F1DC', '#F6EBDD', '#E1EDDE', '#F1F3D8'];
+const STATE_TINT: ExpressionSpecification = [
+  'to-color',
+  ['at', ['get', 'tint'], ['literal', TINTS]],
+];
 
 const from = (layer: string) => ({ id: layer, source: 'basemap', 'source-layer': layer });
 
@@ -57,11 +63,6 @@ const names = (
 
 const capitals = { 'text-transform': 'uppercase', 'text-letter-spacing': 0.14 } as const;
 const people: ExpressionSpecification = ['get', 'people'];
-const builtUpRadius = (scale: number): ExpressionSpecification => [
-  '*',
-  scale,
-  ['^', ['min', people, 1_500_000], 0.45],
-];
 
 export const basemapStyle = (): StyleSpecification => ({
   version: 8,
@@ -74,33 +75,13 @@ export const basemapStyle = (): StyleSpecification => ({
   },
   layers: [
     { id: 'sea', type: 'background', paint: { 'background-color': WATER } },
-    fill('land', LAND),
+    fill('abroad', '#EEEDE8'),
+    fill('shores', LAND),
     fill('greatLakes', WATER),
-    fill('usLand', LAND),
-    {
-      ...from('towns'),
-      id: 'builtUp',
-      type: 'circle',
-      minzoom: 5,
-      maxzoom: 11,
-      filter: ['>', people, 4000],
-      paint: {
-        'circle-color': '#E6DDC8',
-        'circle-blur': 0.7,
-        'circle-opacity': byZoom(5, 0, 6, 0.7, 9.5, 0.7, 11, 0),
-        'circle-radius': [
-          'interpolate',
-          ['exponential', 2],
-          ['zoom'],
-          5,
-          builtUpRadius(0.012),
-          11,
-          builtUpRadius(0.77),
-        ],
-      },
-    },
-    line('countyLines', [5.5, 13], {
-      'line-color': byZoom(5.5, LAND, 7, '#DDD8C6'),
+    fill('states', byZoom(9, STATE_TINT, 12, LAND)),
+    line('countyLines', [5, 13], {
+      'line-color': '#7C7358',
+      'line-opacity': byZoom(5, 0.06, 7, 0.2),
       'line-width': byZoom(6, 0.7, 11, 1.4),
     }),
     line('rivers', [2.5, 12], {
@@ -115,7 +96,13 @@ export const basemapStyle = (): StyleSpecification => ({
     names('stateNames', '#8A816B', { ...capitals, 'text-size': byZoom(3, 9, 6, 13) }, 7),
     names('towns', '#4D493F', {
       'text-size': ['step', people, 11, 20_000, 12, 150_000, 13, 800_000, 14],
-      'text-padding': 10,
+      // A dot over the name marks the town until the view is inside it.
+      'text-field': ['step', ['zoom'], ['concat', '•\n', ['get', 'name']], 10, ['get', 'name']],
+      'text-anchor': 'top',
+      'text-offset': [0, -0.5],
+      'text-line-height': 1,
+      'text-max-width': 9,
+      'text-padding': 8,
       'symbol-sort-key': ['-', people],
     }),
     names('countryNames', '#6F6754', { ...capitals, 'text-size': 12, 'text-max-width': 12 }, 3),

@@ -57,6 +57,7 @@ export function addCoordinateGrid(map: MapLibre) {
       ...layer,
       id: 'gridLines',
       type: 'line',
+      filter: ['has', 'isFine'],
       paint: {
         'line-color': '#7C7358',
         'line-opacity': ['case', ['get', 'isFine'], 0.09, 0.3],

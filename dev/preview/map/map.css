@@ -3,7 +3,7 @@
   inset: 0;
   /* Keeps the markers' layers under the app's controls. */
   isolation: isolate;
-  background: #f3f1e6;
+  background: #eff2e1;
   user-select: none;
 }
 
