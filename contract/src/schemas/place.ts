@@ -6,6 +6,7 @@ export const placeSchema = pointSchema
     name: z.string(),
     state: z.string(),
     kind: z.enum(['town', 'zip', 'county', 'state', 'park', 'site']),
+    spanKm: z.number().describe('Roughly how wide a view shows the whole place.'),
   })
   .meta({ id: 'Place' });
 export type Place = z.infer<typeof placeSchema>;

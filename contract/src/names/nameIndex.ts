@@ -1,0 +1,136 @@
+import { lettersAfter, startingWith } from './sorted';
+
+export interface Match<Item> {
+  item: Item;
+  /** How well the text fits one of the item's names: a sum of `FIT`. */
+  fit: number;
+}
+
+const FIT = {
+  startsName: 1.5,
+  endsWord: 2,
+  endsName: 1,
+  wholeName: 2,
+  otherName: -0.5,
+  typo: -5,
+};
+const SHORTEST_WITH_TYPO = 4;
+
+/** A name from one of its words onward. */
+interface Tail<Item> {
+  item: Item;
+  words: string[];
+  from: number;
+  isOtherName: boolean;
+}
+
+/** Every text one slip away (a letter added, dropped, changed or swapped) that may begin a key. */
+function respellings(keys: string[], text: string): Set<string> {
+  const found = new Set<string>();
+  for (let at = 0; at < text.length; at++) {
+    const before = text.slice(0, at);
+    const after = text.slice(at + 1);
+    found.add(before + after).add(before + after.charAt(0) + text.charAt(at) + after.slice(1));
+    const letters = lettersAfter(keys, before);
+    if (letters.length === 0) break;
+    for (const letter of letters) {
+      found.add(before + letter + after).add(before + letter + text.slice(at));
+    }
+  }
+  found.delete(text);
+  return found;
+}
+
+function fitOf({ words, from, isOtherName }: Tail<unknown>, typedLength: number): number {
+  let next = from;
+  let covered = 0;
+  while (covered < typedLength) covered += words[next++]?.length ?? typedLength;
+
+  let fit = (from === 0 ? FIT.startsName : 0) + (isOtherName ? FIT.otherName : 0);
+  if (covered > typedLength) return fit;
+  fit += FIT.endsWord;
+  if (next < words.length) return fit;
+  return fit + FIT.endsName + (from === 0 ? FIT.wholeName : 0);
+}
+
+/**
+ * Finds items as their names are typed: from any word on, with or without the spaces, with words
+ * left out or in another order, or with one typo. `namesOf` gives each name as folded words, the
+ * main name first. An item can match more than once.
+ */
+export function createNameIndex<Item>(items: Item[], namesOf: (item: Item) => string[][]) {
+  const tailsByKey = new Map<string, Tail<Item>[]>();
+  for (const item of items) {
+    namesOf(item).forEach((words, nameIndex) => {
+      words.forEach((_, from) => {
+        const key = words.slice(from).join('');
+        const tail = { item, words, from, isOtherName: nameIndex > 0 };
+        const tails = tailsByKey.get(key);
+        if (tails) tails.push(tail);
+        else tailsByKey.set(key, [tail]);
+      });
+    });
+  }
+  const keys = [...tailsByKey.keys()].sort();
+
+  return function find(typed: string[], accepts: (item: Item) => boolean = () => true) {
+    const matches: Match<Item>[] = [];
+    const collect = (found: string[], rate: (tail: Tail<Item>) => number | null) => {
+      for (const key of found) {
+        for (const tail of tailsByKey.get(key) ?? []) {
+          const fit = accepts(tail.item) ? rate(tail) : null;
+          if (fit !== null) matches.push({ item: tail.item, fit });
+        }
+      }
+    };
+
+    const text = typed.join('');
+    if (!text) return matches;
+    collect(startingWith(keys, text), (tail) => fitOf(tail, text.length));
+
+    if (typed.length > 1) {
+      const longest = typed.reduce((best, word) => (word.length > best.length ? word : best));
+      collect(startingWith(keys, longest), ({ words }) => (eachBeginsOne(typed, words) ? 0 : null));
+    }
+
+    if (text.length >= SHORTEST_WITH_TYPO) {
+      // Beside names that fit as typed, only a finished name is worth offering as a correction.
+      const fitsAsTyped = matches.length > 0;
+      for (const guess of respellings(keys, text)) {
+        const found = fitsAsTyped ? [guess] : startingWith(keys, guess);
+        collect(found, (tail) => fitOf(tail, guess.length) + FIT.typo);
+      }
+    }
+    return matches;
+  };
+}
+
+/** True if each typed word begins a word of its own in the name. */
+function eachBeginsOne(typed: string[], words: string[]): boolean {
+  if (typed.length > words.length) return false;
+  const taken: number[] = [];
+  return typed.every((start) => {
+    const at = words.findIndex((word, index) => word.startsWith(start) && !taken.includes(index));
+    taken.push(at);
+    return at >= 0;
+  });
+}
+
+/** The best few items, each once, by fit plus `weightOf`. It sorts those few, not every match. */
+export function bestMatches<Item>(
+  matches: Match<Item>[],
+  weightOf: (item: Item) => number,
+  limit: number,
+): Item[] {
+  let best: { item: Item; score: number }[] = [];
+  for (const { item, fit } of matches) {
+    const score = fit + weightOf(item);
+    if (score <= (best[limit - 1]?.score ?? -Infinity)) continue;
+    if (best.some((kept) => kept.item === item && kept.score >= score)) continue;
+    best = best.filter((kept) => kept.item !== item);
+    const below = best.findIndex((kept) => kept.score < score);
+    best.splice(below < 0 ? best.length : below, 0, { item, score });
+    best.splice(limit);
+  }
+  return best.map(({ item }) => item);
+}

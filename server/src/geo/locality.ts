@@ -1,0 +1,36 @@
+import type { Locality, Point } from '@nestwick/contract';
+import { distanceMeters, lazy, METERS_PER_DEGREE, stateAt } from '@nestwick/contract/places';
+import { towns, type Town } from './gazetteer';
+
+const CITY_REACH_METERS = 20_000;
+const FARTHEST_TOWN_METERS = 80_000;
+
+const townsByState = lazy(() => {
+  const byState = new Map<string, Town[]>();
+  for (const town of towns()) {
+    const inState = byState.get(town.state) ?? [];
+    inState.push(town);
+    byState.set(town.state, inState);
+  }
+  return byState;
+});
+
+/** The state by its outline, and the town in that state that a local would name. */
+export function localityAt(point: Point): Locality {
+  const state = stateAt(point);
+  if (!state) return { city: null, state: null };
+
+  let city: string | null = null;
+  let least = FARTHEST_TOWN_METERS;
+  for (const town of townsByState().get(state) ?? []) {
+    if (Math.abs(town.lat - point.lat) * METERS_PER_DEGREE > FARTHEST_TOWN_METERS) continue;
+    const meters = distanceMeters(point, town);
+    // A city's parks are often nearer to a suburb's centre than to its own.
+    const pull = meters < CITY_REACH_METERS ? 1 + Math.sqrt(town.population) / 100 : 1;
+    if (meters / pull < least) {
+      least = meters / pull;
+      city = town.name;
+    }
+  }
+  return { city, state };
+}
