@@ -26,8 +26,8 @@ function compose({ from, supportAddress }: MailSettings, waiting: WaitingMessage
   };
 }
 
-export const mailSupportMessages: Job = {
-  name: 'mail support messages',
+const mailSupportMessages: Job = {
+  name: 'support-mail',
   everySeconds: 3,
 
   async run({ pool, mail, now, log }) {
