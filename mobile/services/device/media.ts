@@ -42,7 +42,7 @@ export type MediaSource = 'camera' | 'library';
 
 export type Picked<Value> = ({ outcome: 'picked' } & Value) | { outcome: 'cancelled' | 'denied' };
 
-/** What it gives is already in the FileStore. It rejects with a message fit to show. */
+/** What it gives is already in the FileStore. It rejects a file that it cannot use. */
 export interface MediaPicker {
   pickPhoto(source: MediaSource): Promise<Picked<{ photo: LocalPhoto; origin: PhotoOrigin }>>;
   pickVideo(source: MediaSource): Promise<Picked<{ file: FileName; seconds: number }>>;
