@@ -1,6 +1,9 @@
 import type { Geocoder } from './geocoder';
+import { localityAt } from './locality';
+import { searchPlaces } from './search';
 
+/** Answers from the bundled gazetteer. */
 export const createGeocoder = (): Geocoder => ({
-  search: async () => [],
-  reverse: async () => ({ city: null, state: null }),
+  search: async (text, near) => searchPlaces(text, near),
+  reverse: async (point) => localityAt(point),
 });
