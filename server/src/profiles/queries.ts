@@ -58,7 +58,7 @@ export const searchWatchers = (
        SELECT 1 AS tier, name_key, id FROM profile
        WHERE (SELECT count(*) FROM starting) < $6
          AND name_key LIKE (SELECT longest_first[1] FROM patterns)
-         AND name_key LIKE ALL ((SELECT longest_first FROM patterns)::text[])
+         AND name_key LIKE ALL ((SELECT longest_first[2:] FROM patterns)::text[])
          AND status = 'active' AND id <> $1
      ),
      found AS (
