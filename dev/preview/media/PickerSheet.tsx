@@ -1,4 +1,4 @@
-import type { MediaSource } from '@nestwick/mobile/services/device/media';
+import type { MediaSource } from '@/services/device/media';
 
 export const askForFile = (kind: 'photo' | 'video', _source: MediaSource) =>
   new Promise<Blob | 'cancelled' | 'denied'>((resolve) => {

@@ -1,4 +1,4 @@
-import { MediaProblem } from '@nestwick/mobile/lib/media/rules';
+import { MediaProblem } from '@/lib/media/rules';
 
 /** Offline, the decoder can't be fetched. The photo still uploads, so this holds its place. */
 function heicPlaceholder() {

@@ -1,4 +1,4 @@
-import type { FileName, FileStore } from '@nestwick/mobile/services/device/media';
+import type { FileName, FileStore } from '@/services/device/media';
 
 const settled = <Value>(request: IDBRequest<Value>) =>
   new Promise<Value>((resolve, reject) => {

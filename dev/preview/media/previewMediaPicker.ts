@@ -1,7 +1,7 @@
 import { FORMAT_HEAD_BYTES, formatOf, SERVED_PHOTO_EDGE } from '@nestwick/contract';
-import { photoOrigin } from '@nestwick/mobile/lib/media/photoOrigin';
-import { checkClip, PREVIEW_EDGE, uploadableExtension } from '@nestwick/mobile/lib/media/rules';
-import type { MediaPicker } from '@nestwick/mobile/services/device/media';
+import { photoOrigin } from '@/lib/media/photoOrigin';
+import { checkClip, PREVIEW_EDGE, uploadableExtension } from '@/lib/media/rules';
+import type { MediaPicker } from '@/services/device/media';
 import { parse as parseExif } from 'exifr';
 import { askForFile } from './PickerSheet';
 import { decodePicture, toJpeg } from './pictures';

@@ -1,4 +1,4 @@
-import { MediaProblem } from '@nestwick/mobile/lib/media/rules';
+import { MediaProblem } from '@/lib/media/rules';
 
 const next = (video: HTMLVideoElement, event: 'loadeddata' | 'seeked') =>
   new Promise((resolve, reject) => {

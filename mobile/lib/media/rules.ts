@@ -27,3 +27,9 @@ export function checkClip({ head, size }: FileFacts) {
   }
   if (formatOf(head) !== 'movie') throw new MediaProblem('Choose an MP4 or MOV video.');
 }
+
+/** The system's own errors are written for programmers. */
+export const pickingProblem = (error: unknown, noun: 'photo' | 'video') =>
+  error instanceof MediaProblem
+    ? error.message
+    : `Couldn’t add that ${noun}. Check that this device has free space, or choose another.`;

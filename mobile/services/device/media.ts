@@ -38,14 +38,25 @@ export interface PhotoOrigin {
   utcOffset: string | null;
 }
 
+export interface PickedPhoto {
+  photo: LocalPhoto;
+  origin: PhotoOrigin;
+}
+
+export interface PickedClip {
+  file: FileName;
+  /** Its whole length, which may be over the limit. */
+  seconds: number;
+}
+
 export type MediaSource = 'camera' | 'library';
 
 export type Picked<Value> = ({ outcome: 'picked' } & Value) | { outcome: 'cancelled' | 'denied' };
 
 /** What it gives is already in the FileStore. It rejects a file that it cannot use. */
 export interface MediaPicker {
-  pickPhoto(source: MediaSource): Promise<Picked<{ photo: LocalPhoto; origin: PhotoOrigin }>>;
-  pickVideo(source: MediaSource): Promise<Picked<{ file: FileName; seconds: number }>>;
+  pickPhoto(source: MediaSource): Promise<Picked<PickedPhoto>>;
+  pickVideo(source: MediaSource): Promise<Picked<PickedClip>>;
   /** Null where the device can't decode the clip. */
   posterOf(video: FileName, atSeconds: number): Promise<FileName | null>;
 }

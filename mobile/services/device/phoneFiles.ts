@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { newId } from '@/lib/newId';
 import type { FileName, FileStore } from './media';
 
 // The system may empty the cache at any time, and never touches the documents.
@@ -8,7 +8,7 @@ const fileNamed = (name: FileName) => new File(folder(), name);
 
 export const phoneFiles: FileStore = {
   async keep(uri, extension) {
-    const name = `${randomUUID()}.${extension}`;
+    const name = `${newId()}.${extension}`;
     folder().create({ idempotent: true });
     await new File(uri).copy(fileNamed(name));
     return name;

@@ -5,7 +5,10 @@ import {
   Conversion,
   EncodedPacketSink,
   Input,
+  type InputTrack,
   type InputVideoTrack,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -14,13 +17,30 @@ import {
 import { shownSeconds } from './boxes';
 import { Unusable } from './task';
 
+// It would write about damaged files between the lines of the structured log.
+Logging.level = LogLevel.Silent;
+
 async function openClip(bytes: Uint8Array) {
   const input = new Input({ source: new BufferSource(bytes), formats: [MP4, QTFF] });
   const picture = await input.getPrimaryVideoTrack();
   const sound = await input.getPrimaryAudioTrack();
   if (!picture) throw new Unusable('wrongFileType');
-  const seconds = await input.computeDuration(sound ? [picture, sound] : [picture]);
-  return { input, picture, seconds };
+  const tracks = sound ? [picture, sound] : [picture];
+  return { input, picture, tracks, seconds: await input.computeDuration(tracks) };
+}
+
+/** A damaged index can list the same bytes over and over, and the copy is made in memory. */
+async function checkIndex(tracks: InputTrack[], fileBytes: number) {
+  let listedBytes = 0;
+  for (const track of tracks) {
+    const index = new EncodedPacketSink(track).packets(undefined, undefined, {
+      metadataOnly: true,
+    });
+    for await (const { byteLength } of index) {
+      listedBytes += byteLength;
+      if (listedBytes > fileBytes) throw new Unusable('damagedFile');
+    }
+  }
 }
 
 /** Nothing is re-encoded, so a cut starts on the key frame at or before the chosen moment. */
@@ -35,7 +55,8 @@ async function cutFrom(picture: InputVideoTrack, chosen: number, seconds: number
 /** A fast-start MP4 of at most 30 seconds: picture, sound and rotation, and nothing else. */
 export async function convertClip(bytes: Buffer, trimStart: number) {
   const shown = shownSeconds(bytes);
-  const { input, picture, seconds: stored } = await openClip(bytes);
+  const { input, picture, tracks, seconds: stored } = await openClip(bytes);
+  await checkIndex(tracks, bytes.length);
   const seconds = Math.min(shown, stored);
   if (trimStart >= seconds) throw new Unusable('trimPastEnd', { field: 'trimStart' });
 
@@ -65,6 +86,6 @@ export async function convertClip(bytes: Buffer, trimStart: number) {
   await conversion.execute();
 
   const video = new Uint8Array(output.target.buffer ?? new ArrayBuffer(0));
-  const kept = Math.round((await openClip(video)).seconds);
-  return { video, seconds: Math.min(LIMITS.videoSeconds, Math.max(1, kept)) };
+  const copy = await openClip(video);
+  return { video, seconds: Math.min(LIMITS.videoSeconds, Math.max(1, Math.round(copy.seconds))) };
 }

@@ -1,0 +1,3 @@
+import { strokeIcon } from '../strokeIcon';
+
+export const PauseIcon = strokeIcon('M8.5 5.5v13M15.5 5.5v13');
