@@ -16,7 +16,9 @@ CREATE TABLE profile (
   -- The session of the device that the push token belongs to.
   push_session bytea,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  CHECK ((display_name IS NULL) = (age_confirmed_at IS NULL))
+  CHECK ((display_name IS NULL) = (age_confirmed_at IS NULL)),
+  -- For rows that follow their author's status through a foreign key.
+  UNIQUE (id, status)
 );
 CREATE INDEX ON profile USING hash (push_token);
 

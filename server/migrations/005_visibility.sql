@@ -13,8 +13,8 @@ RETURNS TABLE (
 )
 LANGUAGE sql STABLE AS $$
   SELECT p.id, p.seq, p.owner_id, p.kind, p.species, p.notes, p.visibility, p.coarse_public,
-    CASE WHEN p.owner_id = viewer THEN p.lat ELSE p.shared_lat END,
-    CASE WHEN p.owner_id = viewer THEN p.lng ELSE p.shared_lng END,
+    CASE WHEN p.owner_id = viewer THEN p.lat ELSE p.y * 1e-6 END,
+    CASE WHEN p.owner_id = viewer THEN p.lng ELSE p.x * 1e-6 END,
     CASE WHEN p.owner_id = viewer THEN p.city ELSE p.shared_city END,
     CASE WHEN p.owner_id = viewer THEN p.state ELSE p.shared_state END,
     CASE WHEN p.owner_id = viewer THEN p.time_zone ELSE p.shared_time_zone END,
@@ -22,11 +22,19 @@ LANGUAGE sql STABLE AS $$
     p.observed_at, p.created_at, p.updated_at
   FROM post p
   WHERE p.owner_id = viewer OR (
-    p.status = 'active'
-    AND (SELECT status = 'active' FROM profile WHERE id = p.owner_id)
-    AND (SELECT status = 'active' FROM profile WHERE id = viewer)
-    AND NOT EXISTS (SELECT FROM mute WHERE user_id = viewer AND muted_id = p.owner_id)
-    AND (p.visibility = 'public'
-      OR EXISTS (SELECT FROM bonded WHERE user_id = viewer AND other_id = p.owner_id))
+    (SELECT status = 'active' FROM profile WHERE id = viewer)
+    AND p.owner_id <> ALL (ARRAY(SELECT muted_id FROM mute WHERE user_id = viewer))
+    AND CASE p.audience
+      WHEN 'everyone' THEN true
+      WHEN 'bonds' THEN EXISTS (SELECT FROM bonded WHERE user_id = viewer AND other_id = p.owner_id)
+      ELSE false END
   )
+$$;
+
+-- A watcher's bonds, less those whom they have muted.
+CREATE FUNCTION followed_by(viewer uuid) RETURNS TABLE (id uuid)
+LANGUAGE sql STABLE AS $$
+  SELECT other_id FROM bonded
+  WHERE user_id = viewer
+    AND other_id <> ALL (ARRAY(SELECT muted_id FROM mute WHERE user_id = viewer))
 $$;

@@ -4,14 +4,17 @@ import { bondRoutes } from './bonds/routes';
 import { commentRoutes } from './comments/routes';
 import { rows } from './database/query';
 import { deletionRoutes } from './deletion/routes';
+import { feedRoutes } from './feed/routes';
 import { geoRoutes } from './geo/routes';
 import { route, type Route } from './http/route';
 import { likeRoutes } from './likes/routes';
+import { mapRoutes } from './map/routes';
 import { meRoutes } from './me/routes';
 import { mediaRoutes } from './media/routes';
 import { moderationRoutes } from './moderation/routes';
 import { muteRoutes } from './mutes/routes';
 import type { Context } from './parts';
+import { postRoutes } from './posts/routes';
 import { profileRoutes } from './profiles/routes';
 import { reportRoutes } from './reports/routes';
 import { subscriptionRoutes } from './subscription/routes';
@@ -26,6 +29,10 @@ const healthRoutes = ({ pool }: Context) => [
 
 const resources: ((context: Context) => Route[])[] = [
   healthRoutes,
+  // Before the posts, or /posts/:id would take /posts/in-view.
+  mapRoutes,
+  postRoutes,
+  feedRoutes,
   authRoutes,
   meRoutes,
   mediaRoutes,

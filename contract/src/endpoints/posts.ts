@@ -1,5 +1,5 @@
 import { idParamsSchema, pageOf, pageQuerySchema } from '../schemas/common';
-import { mapQuerySchema, markersSchema } from '../schemas/map';
+import { mapQuerySchema, markerQuerySchema, markersSchema } from '../schemas/map';
 import { newPostSchema, postChangesSchema, postSchema } from '../schemas/post';
 import { defineEndpoints } from './endpoint';
 
@@ -12,7 +12,7 @@ export const postEndpoints = defineEndpoints({
     path: '/posts',
     summary: 'Every visible post in a region, as a pin or counted in a cluster',
     access: 'member',
-    query: mapQuerySchema,
+    query: markerQuerySchema,
     response: markersSchema,
   },
   listPostsInView: {

@@ -34,6 +34,15 @@ export type MapFilter = z.output<typeof mapFilterSchema>;
 export const mapQuerySchema = mapFilterSchema.extend({ bbox: bboxSchema });
 export type MapQuery = z.output<typeof mapQuerySchema>;
 
+const WIDTH_FORM = 'Give width as the points that bbox spans on screen, from 1 to 10000.';
+
+export const markerQuerySchema = mapQuerySchema.extend({
+  width: numberText(z.number(WIDTH_FORM).min(1, WIDTH_FORM).max(10_000, WIDTH_FORM))
+    .optional()
+    .describe('The points that bbox spans on screen. Without it, bbox is taken to fill a phone.'),
+});
+export type MarkerQuery = z.output<typeof markerQuerySchema>;
+
 export const pinSchema = pointSchema.extend({
   id: idSchema,
   ownerId: idSchema,
