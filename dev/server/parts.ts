@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { createPool } from '../../server/src/database/pool';
-import { createGeocoder } from '../../server/src/geo/createGeocoder';
+import { createGeocoder } from '../../server/src/geo/geocoder';
 import { RATE_LIMITS } from '../../server/src/http/rateLimits';
 import type { Parts } from '../../server/src/parts';
 import { createStandInStore } from '../store';
@@ -31,6 +31,7 @@ export async function createDevParts(options: DevServerOptions, serverUrl: () =>
   const log = given.log ?? printed.child({}, { level: 'warn' });
   const issuer = await createStandInIssuer(directory, now);
   const store = await createStandInStore({ directory, now, serverUrl });
+  const push = localPush(printed);
   const signingKey = await keptSecret(join(directory, 'media-signing-key'), () =>
     randomBytes(32).toString('hex'),
   );
@@ -40,14 +41,14 @@ export async function createDevParts(options: DevServerOptions, serverUrl: () =>
     now,
     log,
     issuers: issuer.issuers,
-    geocoder: given.geocoder ?? (await createGeocoder()),
+    geocoder: createGeocoder(),
     media: mediaSettings(mediaDirectory, signingKey),
     stores: store.settings,
-    push: localPush(printed),
+    push,
     mail: printingMail(printed),
     rateLimits: RATE_LIMITS,
     proxyHops: 0,
     ...given,
   };
-  return { parts, issuer, store };
+  return { parts, issuer, store, push };
 }

@@ -25,14 +25,16 @@ export async function startDevServer(options: DevServerOptions) {
 
   let port = wantedPort;
   const serverUrl = () => `http://${host === '0.0.0.0' ? LOOPBACK : host}:${port}`;
-  const { parts, issuer, store } = await createDevParts(options, serverUrl);
+  const { parts, issuer, store, push } = await createDevParts(options, serverUrl);
   const server = await createServer(parts, [
     allowThePreview,
     devRoutes(parts.pool, issuer),
     store.router,
   ]);
+  push.attach(server.httpServer);
 
   async function close() {
+    push.close();
     await server.close(1000);
     if (!options.parts?.pool) await parts.pool.end();
   }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
+import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApi } from './http/createApi';
@@ -14,6 +14,7 @@ const DRAIN_MS = 20_000;
 
 export interface Server {
   context: Context;
+  httpServer: HttpServer;
   /** Starts the background jobs too. Resolves with the port, which is a free one for 0. */
   listen(port: number, host?: string): Promise<number>;
   /** Lets requests and jobs under way finish. The pool stays open: it is the caller's. */
@@ -36,6 +37,7 @@ export async function createServer(given: Parts, front: RequestHandler[] = []): 
 
   return {
     context,
+    httpServer,
 
     async listen(port, host) {
       await once(httpServer.listen(port, host), 'listening');
