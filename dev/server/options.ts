@@ -17,7 +17,7 @@ export interface DevServerOptions {
   port?: number;
   /** Loopback by default. */
   host?: string;
-  /** For throwaway keys and test purchases; `.data/<database>` by default. */
+  /** For throwaway keys; `.data/<database>` by default. */
   dataDirectory?: string;
   /** `media` in the data directory by default. */
   mediaDirectory?: string;

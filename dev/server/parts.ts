@@ -3,10 +3,10 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { createPool } from '../../server/src/database/pool';
-import { createGeocoder } from '../../server/src/geo/geocoder';
+import { createGeocoder } from '../../server/src/geo/createGeocoder';
 import { RATE_LIMITS } from '../../server/src/http/rateLimits';
 import type { Parts } from '../../server/src/parts';
-import { createStandInStore } from '../store';
+import { createStandInStore } from '../store/createStandInStore';
 import { databaseName } from './database';
 import { keptSecret } from './keptSecret';
 import { localPush } from './localPush';
@@ -30,14 +30,15 @@ export async function createDevParts(options: DevServerOptions, serverUrl: () =>
   const printed = given.log ?? pino({ base: null });
   const log = given.log ?? printed.child({}, { level: 'warn' });
   const issuer = await createStandInIssuer(directory, now);
-  const store = await createStandInStore({ directory, now, serverUrl });
+  const pool = given.pool ?? createPool(databaseUrl, log);
+  const store = await createStandInStore({ pool, now }, serverUrl);
   const push = localPush(printed);
   const signingKey = await keptSecret(join(directory, 'media-signing-key'), () =>
     randomBytes(32).toString('hex'),
   );
 
   const parts: Parts = {
-    pool: given.pool ?? createPool(databaseUrl, log),
+    pool,
     now,
     log,
     issuers: issuer.issuers,

@@ -36,6 +36,7 @@ export async function startDevServer(options: DevServerOptions) {
   async function close() {
     push.close();
     await server.close(1000);
+    await store.close();
     if (!options.parts?.pool) await parts.pool.end();
   }
 

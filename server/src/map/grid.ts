@@ -11,15 +11,14 @@ const POLE = 90 * MILLIONTHS;
 export const COUNTED_SHIFTS = { finest: 12, coarsest: 24 };
 
 const PHONE_SCREEN_POINTS = { width: 390, height: 844 };
-const MARKER_POINTS = 48;
-const NARROWEST_CELL_POINTS = 56;
+// A marker is 48 points wide. From afar, cells leave the map readable between clusters; close up
+// they are tight, so that neighbouring nests come apart.
+const NARROWEST_CELL_POINTS = { afar: 64, closeUp: 32 };
 
 export interface Grid {
   shift: number;
   /** The view, grown to whole cells. */
   boxes: Box[];
-  /** The ground that a marker covers. */
-  marker: { width: number; height: number };
 }
 
 export function toBoxes(bounds: Bounds): Box[] {
@@ -85,15 +84,11 @@ export function chooseGrid(bounds: Bounds, widthInPoints?: number): Grid {
     ? width / widthInPoints
     : Math.sqrt((width * height) / (PHONE_SCREEN_POINTS.width * PHONE_SCREEN_POINTS.height));
 
-  let shift = 0;
-  const isTooFine = () =>
-    2 ** shift < NARROWEST_CELL_POINTS * perPoint || countCells(view, shift) > LIMITS.mapMarkers;
-  while (shift < COUNTED_SHIFTS.coarsest && isTooFine()) shift++;
+  const shiftFor = (points: number) => Math.max(0, Math.ceil(Math.log2(points * perPoint)));
 
-  const markerWidth = MARKER_POINTS * perPoint;
-  return {
-    shift,
-    boxes: cellsAround(view, shift),
-    marker: { width: markerWidth, height: markerWidth / stretch },
-  };
+  let shift = Math.min(shiftFor(NARROWEST_CELL_POINTS.afar), COUNTED_SHIFTS.coarsest);
+  if (shift < COUNTED_SHIFTS.finest) shift = shiftFor(NARROWEST_CELL_POINTS.closeUp);
+  // The whole globe is fewer of the coarsest cells than this.
+  while (countCells(view, shift) > LIMITS.mapMarkers) shift++;
+  return { shift, boxes: cellsAround(view, shift) };
 }

@@ -27,7 +27,7 @@ export const mapRoutes = (context: Context): Route[] => [
     const cells = await searchBoxes(viewer, query, grid.boxes, (filter, box) =>
       listCells(context.pool, viewer.id, filter, box, grid.shift),
     );
-    return toMarkers(context, cells, grid, query.bbox);
+    return toMarkers(context, cells, grid.shift, query.bbox);
   }),
 
   route(endpoints.listPostsInView, ({ viewer, query }) =>

@@ -68,7 +68,8 @@ export function useTestServer(parts: Partial<Parts> = {}): TestServer {
   beforeAll(async () => void Object.assign(server, await startTestServer(parts)));
   afterEach(({ task }) => {
     const faults = server.logLines.splice(0).filter((line) => line.includes('"err":'));
-    if (task.result?.state === 'fail') console.error(faults.slice(0, 3).join(''));
+    if (task.result?.state === 'fail' && faults.length > 0)
+      console.error(faults.slice(0, 3).join(''));
   });
   afterAll(() => server.close?.());
   return server;
