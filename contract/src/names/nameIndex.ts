@@ -1,9 +1,11 @@
-import { lettersAfter, startingWith } from './sorted';
+import { lettersAfter, rangeEqualTo, rangeStartingWith, type Range } from './sorted';
 
 export interface Match<Item> {
   item: Item;
   /** How well the text fits one of the item's names: a sum of `FIT`. */
   fit: number;
+  /** It fits only if the text has a typo. */
+  isGuess: boolean;
 }
 
 const FIT = {
@@ -18,6 +20,8 @@ const SHORTEST_WITH_TYPO = 4;
 
 /** A name from one of its words onward. */
 interface Tail<Item> {
+  /** Its letters with no spaces. */
+  key: string;
   item: Item;
   words: string[];
   from: number;
@@ -59,46 +63,43 @@ function fitOf({ words, from, isOtherName }: Tail<unknown>, typedLength: number)
  * main name first. An item can match more than once.
  */
 export function createNameIndex<Item>(items: Item[], namesOf: (item: Item) => string[][]) {
-  const tailsByKey = new Map<string, Tail<Item>[]>();
+  const tails: Tail<Item>[] = [];
   for (const item of items) {
     namesOf(item).forEach((words, nameIndex) => {
-      words.forEach((_, from) => {
+      for (let from = 0; from < words.length; from++) {
         const key = words.slice(from).join('');
-        const tail = { item, words, from, isOtherName: nameIndex > 0 };
-        const tails = tailsByKey.get(key);
-        if (tails) tails.push(tail);
-        else tailsByKey.set(key, [tail]);
-      });
+        tails.push({ key, item, words, from, isOtherName: nameIndex > 0 });
+      }
     });
   }
-  const keys = [...tailsByKey.keys()].sort();
+  tails.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+  const keys = tails.map(({ key }) => key);
 
   return function find(typed: string[], accepts: (item: Item) => boolean = () => true) {
     const matches: Match<Item>[] = [];
-    const collect = (found: string[], rate: (tail: Tail<Item>) => number | null) => {
-      for (const key of found) {
-        for (const tail of tailsByKey.get(key) ?? []) {
-          const fit = accepts(tail.item) ? rate(tail) : null;
-          if (fit !== null) matches.push({ item: tail.item, fit });
-        }
+    function collect(range: Range, rate: (tail: Tail<Item>) => number | null, isGuess = false) {
+      for (const tail of tails.slice(...range)) {
+        const fit = accepts(tail.item) ? rate(tail) : null;
+        if (fit !== null) matches.push({ item: tail.item, fit, isGuess });
       }
-    };
+    }
 
     const text = typed.join('');
     if (!text) return matches;
-    collect(startingWith(keys, text), (tail) => fitOf(tail, text.length));
+    collect(rangeStartingWith(keys, text), (tail) => fitOf(tail, text.length));
 
     if (typed.length > 1) {
-      const longest = typed.reduce((best, word) => (word.length > best.length ? word : best));
-      collect(startingWith(keys, longest), ({ words }) => (eachBeginsOne(typed, words) ? 0 : null));
+      const rarest = typed
+        .map((word) => rangeStartingWith(keys, word))
+        .reduce((least, range) => (range[1] - range[0] < least[1] - least[0] ? range : least));
+      collect(rarest, ({ words }) => (eachBeginsOne(typed, words) ? 0 : null));
     }
 
     if (text.length >= SHORTEST_WITH_TYPO) {
       // Beside names that fit as typed, only a finished name is worth offering as a correction.
-      const fitsAsTyped = matches.length > 0;
+      const rangeOf = matches.length > 0 ? rangeEqualTo : rangeStartingWith;
       for (const guess of respellings(keys, text)) {
-        const found = fitsAsTyped ? [guess] : startingWith(keys, guess);
-        collect(found, (tail) => fitOf(tail, guess.length) + FIT.typo);
+        collect(rangeOf(keys, guess), (tail) => fitOf(tail, guess.length) + FIT.typo, true);
       }
     }
     return matches;

@@ -10,11 +10,16 @@ function positionOf(sorted: string[], text: string): number {
   return low;
 }
 
-export function startingWith(sorted: string[], prefix: string): string[] {
-  const first = positionOf(sorted, prefix);
-  if (!sorted[first]?.startsWith(prefix)) return [];
-  return sorted.slice(first, positionOf(sorted, `${prefix}\uffff`));
+export type Range = [start: number, end: number];
+
+function rangeFrom(sorted: string[], text: string, afterLast: string): Range {
+  const start = positionOf(sorted, text);
+  return [start, sorted[start]?.startsWith(text) ? positionOf(sorted, text + afterLast) : start];
 }
+
+export const rangeStartingWith = (sorted: string[], text: string) =>
+  rangeFrom(sorted, text, '\x7f');
+export const rangeEqualTo = (sorted: string[], text: string) => rangeFrom(sorted, text, '\0');
 
 /** Each letter that follows `prefix` somewhere in a sorted list. */
 export function lettersAfter(sorted: string[], prefix: string): string[] {

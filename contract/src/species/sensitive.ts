@@ -1,16 +1,73 @@
-import { foldWords } from '../names/words';
+import { lazy } from '../names/lazy';
+import { isSlipFor } from '../names/words';
 import { STATE_NAMES } from '../places/states';
 import { stateAt } from '../places/supportedArea';
 import type { Point } from '../schemas/common';
-import { SENSITIVE_BIRDS } from './sensitiveList';
+import { birdWords, singularsOf } from './birdWords';
+import { allSpecies } from './list';
+import { SENSITIVE_BIRDS, type SensitiveBird } from './sensitiveList';
+
+const LONGEST_NAME_WORDS = 6;
+
+const keyOf = (name: string) => birdWords(name).join('');
+
+const known = lazy(() => {
+  const sensitive: (SensitiveBird & { keys: string[] })[] = [];
+  const others = new Set<string>();
+  for (const { name, scientificName, code, aliases } of allSpecies()) {
+    const withGenusInitial = scientificName.replace(/\B\w+/, '');
+    const keys = [name, scientificName, withGenusInitial, code, ...aliases].map(keyOf);
+    const bird = SENSITIVE_BIRDS.find((listed) => listed.name === name);
+    if (bird) sensitive.push({ ...bird, keys: [...keys, ...(bird.nicknames ?? []).map(keyOf)] });
+    else keys.forEach((key) => others.add(key));
+  }
+  return { sensitive, others };
+});
+
+/** The sensitive birds that a run of words names: none if it is another bird, null if no bird. */
+function readRun(words: string[]): SensitiveBird[] | null {
+  const { sensitive, others } = known();
+  const forms = [words.join(''), ...singularsOf(words.join(''))];
+  const matching = (isSame: (form: string, key: string) => boolean) =>
+    sensitive.filter(({ keys }) => keys.some((key) => forms.some((form) => isSame(form, key))));
+
+  const exact = matching((form, key) => form === key);
+  if (exact.length > 0 || forms.some((form) => others.has(form))) return exact;
+  const misspelled = matching(isSlipFor);
+  return misspelled.length > 0 ? misspelled : null;
+}
+
+/** Reads the longest name at each word, so that a Pacific Loon is not the "loon" of the list. */
+function sensitiveBirdsIn(text: string): SensitiveBird[] {
+  const words = birdWords(text);
+  const found: SensitiveBird[] = [];
+  let readUpTo = 0;
+  for (let start = 0; start < words.length; start++) {
+    const farthest = Math.min(words.length, start + LONGEST_NAME_WORDS);
+    for (let end = farthest; end > Math.max(start, readUpTo); end--) {
+      const birds = readRun(words.slice(start, end));
+      if (!birds) continue;
+      found.push(...birds);
+      readUpTo = end;
+    }
+  }
+  return found;
+}
 
 /** Why a post of this bird, here, can be public only as approximate. Null if it can be exact. */
 export function sensitiveReason(species: string, point: Point): string | null {
-  const typed = foldWords(species).join('');
-  for (const { name, states } of SENSITIVE_BIRDS) {
-    if (!typed.includes(foldWords(name).join(''))) continue;
-    const state = states && stateAt(point);
-    if (states && !(state && states.includes(state))) continue;
+  // An index lists a bird as "Owl, Great Gray" or "Owl (Great Gray)".
+  const wordings = new Set([
+    species,
+    species
+      .split(/[,(:]| [-–—] /)
+      .reverse()
+      .join(' '),
+  ]);
+
+  for (const { name, states } of [...wordings].flatMap(sensitiveBirdsIn)) {
+    const state = states?.find((listed) => listed === stateAt(point));
+    if (states && !state) continue;
     const where = state ? ` in ${STATE_NAMES[state]}` : '';
     return `${name} is a sensitive species${where}, so a public post shows only its approximate location.`;
   }

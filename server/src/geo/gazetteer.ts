@@ -1,5 +1,5 @@
 import type { Place } from '@nestwick/contract';
-import { lazy, startingWith } from '@nestwick/contract/places';
+import { lazy, rangeStartingWith } from '@nestwick/contract/places';
 import tables from './generated/gazetteer.json';
 
 export interface Town extends Place {
@@ -37,8 +37,10 @@ export const states = () => readAreas(tables.states, 'state');
 const zipLines = lazy(() => tables.zips.split('\n'));
 
 export const zipsStartingWith = (digits: string): Place[] =>
-  startingWith(zipLines(), digits).map((line) => {
-    const { name, state, lat, lng } = readRow(line.slice(6));
-    const zip = line.slice(0, 5);
-    return { name: `${name} ${zip}`, state, lat, lng, kind: 'zip', spanKm: ZIP_SPAN_KM };
-  });
+  zipLines()
+    .slice(...rangeStartingWith(zipLines(), digits))
+    .map((line) => {
+      const { name, state, lat, lng } = readRow(line.slice(6));
+      const zip = line.slice(0, 5);
+      return { name: `${name} ${zip}`, state, lat, lng, kind: 'zip', spanKm: ZIP_SPAN_KM };
+    });

@@ -1,31 +1,34 @@
-import { foldWords, spellOut, STATE_NAMES } from '@nestwick/contract/places';
+import { foldWords, isSlipFor, spellOut, STATE_NAMES } from '@nestwick/contract/places';
 
 /** One way to understand a search: a name, perhaps in certain states. */
 export interface Reading {
   name: string[];
   states?: string[];
-  /** The state was only begun, as in "portland mai". */
-  isStateUnfinished?: boolean;
+  /** The state is unfinished or misspelled, as in "portland mai". */
+  isStateGuessed?: boolean;
 }
 
 const LONGEST_STATE_WORDS = 4;
+const JOINED_ABBREVIATION = /^(st|ft|mt)(?=[a-z]{3})/;
 const COUNTRY = / (usa?|u s( a)?|united states( of america)?)$/;
 
-// The older abbreviations that are not simply the start of the state's name.
-const SHORT_FORMS: Record<string, string[]> = {
+// What else people write for a state, where that is not simply the start of its name.
+const OTHER_FORMS: Record<string, string[]> = {
   FL: ['fla'],
   PA: ['penna'],
   VI: ['usvi', 'virginislands', 'usvirginislands'],
   WV: ['wva'],
+  NY: ['newyorkstate'],
+  WA: ['washingtonstate'],
   MP: ['cnmi'],
 };
 
-export const shortFormsOf = (state: string) => [state.toLowerCase(), ...(SHORT_FORMS[state] ?? [])];
+export const otherFormsOf = (state: string) => [state.toLowerCase(), ...(OTHER_FORMS[state] ?? [])];
 
 const STATES = Object.entries(STATE_NAMES).map(([code, name]) => ({
   code,
   name: foldWords(name).join(''),
-  shortForms: shortFormsOf(code),
+  otherForms: otherFormsOf(code),
 }));
 
 /** A search's words without the country that a pasted address ends with. */
@@ -36,17 +39,21 @@ function readState(words: string[]): Omit<Reading, 'name'> | null {
   const typed = words.join('');
   const spelled = spellOut(words).join('');
   const named = STATES.find(
-    ({ name, shortForms }) => name === spelled || shortForms.includes(typed),
+    ({ name, otherForms }) => name === spelled || otherForms.includes(typed),
   );
   if (named) return { states: [named.code] };
 
-  const begun = STATES.filter(({ name }) => name.startsWith(typed)).map(({ code }) => code);
-  return begun.length > 0 ? { states: begun, isStateUnfinished: true } : null;
+  const likely = STATES.filter(({ name }) => name.startsWith(typed) || isSlipFor(typed, name)).map(
+    ({ code }) => code,
+  );
+  return likely.length > 0 ? { states: likely, isStateGuessed: true } : null;
 }
 
 /** "port washington" is a town's whole name, or a port in Washington; "st" is Saint, or a start. */
 export function readingsOf(words: string[]): Reading[] {
   const readings: Reading[] = [{ name: words }];
+  const parted = words.join(' ').replace(JOINED_ABBREVIATION, '$1 ').split(' ');
+  if (parted.length > words.length) readings.push({ name: parted });
   for (let count = 1; count <= Math.min(LONGEST_STATE_WORDS, words.length - 1); count++) {
     const state = readState(words.slice(-count));
     if (state) readings.push({ name: words.slice(0, -count), ...state });

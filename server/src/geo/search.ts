@@ -1,45 +1,28 @@
 import type { Place, Point } from '@nestwick/contract';
-import {
-  bestMatches,
-  createNameIndex,
-  distanceMeters,
-  lazy,
-  placeWords,
-  type Match,
-} from '@nestwick/contract/places';
-import { counties, states, towns, zipsStartingWith, type Town } from './gazetteer';
-import { readingsOf, searchWords, shortFormsOf, type Reading } from './readings';
-
-type Listed = Place | Town;
+import { bestMatches, distanceMeters, type Match } from '@nestwick/contract/places';
+import { zipsStartingWith } from './gazetteer';
+import { placesNamed, type Listed } from './placeIndex';
+import { readingsOf, searchWords, type Reading } from './readings';
 
 const MOST_RESULTS = 10;
+const MOST_WORDS = 12;
 
 // Scores are in powers of ten of population: one point makes up for a town a tenth the size.
-const SIZE = { state: 6, park: 6.5, site: 4.5, county: 2.5, town: 2, zip: 2 };
 const NEARNESS = 3;
 const HALF_NEARNESS_METERS = 60_000;
-const UNFINISHED_STATE = -4;
-
-function namesOf({ name, kind, state }: Listed): string[][] {
-  const words = placeWords(name);
-  if (kind === 'state') return [words, ...shortFormsOf(state).map((form) => [form])];
-  return words[0] === 'the' ? [words, words.slice(1)] : [words];
-}
-
-export const placeIndex = lazy(() =>
-  createNameIndex<Listed>([...states(), ...towns(), ...counties()], namesOf),
-);
-
-const sizeOf = (place: Listed) =>
-  Math.max(SIZE[place.kind], 'population' in place ? Math.log10(place.population) : 0);
+const GUESSED_STATE = -4;
 
 const nearnessOf = (place: Listed, near?: Point) =>
   near ? NEARNESS / (1 + distanceMeters(near, place) / HALF_NEARNESS_METERS) : 0;
 
-function matchesOf({ name, states, isStateUnfinished }: Reading): Match<Listed>[] {
-  const matches = placeIndex()(name, states && ((place) => states.includes(place.state)));
-  return isStateUnfinished
-    ? matches.map(({ item, fit }) => ({ item, fit: fit + UNFINISHED_STATE }))
+function matchesOf({ name, states, isStateGuessed }: Reading): Match<Listed>[] {
+  if (!states) return placesNamed(name);
+  const matches = placesNamed(
+    name,
+    ({ kind, state }) => kind !== 'state' && states.includes(state),
+  );
+  return isStateGuessed
+    ? matches.map((match) => ({ ...match, fit: match.fit + GUESSED_STATE }))
     : matches;
 }
 
@@ -47,16 +30,25 @@ function matchesOf({ name, states, isStateUnfinished }: Reading): Match<Listed>[
 const zipIn = (words: string[]) =>
   /^(\d{3,4})$|(?:^| )(\d{5})(?: ?\d{1,4})?$/.exec(words.join(' '))?.slice(1).join('');
 
+function searchByName(text: string, near?: Point): Place[] {
+  const words = searchWords(text).filter((word) => !/^\d+$/.test(word));
+  if (words.length > MOST_WORDS) return [];
+  const matches = ([] as Match<Listed>[]).concat(...readingsOf(words).map(matchesOf));
+  return bestMatches(matches, (place) => place.size + nearnessOf(place, near), MOST_RESULTS).map(
+    ({ name, state, lat, lng, kind, spanKm }) => ({ name, state, lat, lng, kind, spanKm }),
+  );
+}
+
 export function searchPlaces(text: string, near?: Point): Place[] {
-  const words = searchWords(text);
-  const zip = zipIn(words);
+  const zip = zipIn(searchWords(text));
   const zips = zip ? zipsStartingWith(zip) : [];
   if (zips.length > 0) return zips.slice(0, MOST_RESULTS);
 
-  const matches = readingsOf(words)
-    .map(matchesOf)
-    .reduce((all, more) => all.concat(more));
-  return bestMatches(matches, (place) => sizeOf(place) + nearnessOf(place, near), MOST_RESULTS).map(
-    ({ name, state, lat, lng, kind, spanKm }) => ({ name, state, lat, lng, kind, spanKm }),
-  );
+  // The gazetteer has no streets, so "12 Elm St, Austin, TX" finds its town.
+  const parts = text.split(',');
+  for (const tail of new Set([text, ...[-3, -2, -1].map((from) => parts.slice(from).join())])) {
+    const places = searchByName(tail, near);
+    if (places.length > 0) return places;
+  }
+  return [];
 }
