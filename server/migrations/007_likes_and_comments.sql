@@ -8,8 +8,6 @@ CREATE TABLE post_like (
 );
 CREATE INDEX ON post_like (user_id);
 
-CREATE UNIQUE INDEX profile_with_status ON profile (id, status);
-
 CREATE TABLE comment (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   seq bigint GENERATED ALWAYS AS IDENTITY,
