@@ -7,9 +7,16 @@ const SHARED_INPUTS = ['../../package-lock.json', '../src/places/states.ts', './
 const changedAt = (file: URL | string) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 /** Writes what `build` gives as JSON, unless the file is newer than all that it is made from. */
-export async function generate(script: string, relativePath: string, build: () => unknown) {
+export async function generate(
+  script: string,
+  relativePath: string,
+  build: () => unknown,
+  furtherInputs: string[] = [],
+) {
   const output = fileURLToPath(new URL(relativePath, script));
-  const inputs = [script, ...SHARED_INPUTS].map((input) => new URL(input, import.meta.url));
+  const inputs = [script, ...SHARED_INPUTS, ...furtherInputs].map(
+    (input) => new URL(input, import.meta.url),
+  );
   if (inputs.every((input) => changedAt(input) < changedAt(output))) return;
 
   // An interrupted run must not leave half a file that looks up to date.

@@ -88,7 +88,7 @@ const asText = (rows: Row[]) =>
     .sort()
     .join('\n');
 
-await generate(import.meta.url, '../src/geo/generated/gazetteer.json', () => {
+function buildTables() {
   const zips = readZips();
   const counties = readAtlas('counties').filter(
     ({ state, fips }) => !TERRITORIES.includes(state) && !CITY_FIPS.test(fips),
@@ -99,4 +99,8 @@ await generate(import.meta.url, '../src/geo/generated/gazetteer.json', () => {
     counties: asText(counties.map((county) => areaRow(countyName(county), county))),
     states: asText(readAtlas('states').map((area) => areaRow(STATE_NAMES[area.state] ?? '', area))),
   };
-});
+}
+
+await generate(import.meta.url, '../src/geo/generated/gazetteer.json', buildTables, [
+  import.meta.resolve('../../contract/src/places/placeWords.ts'),
+]);
