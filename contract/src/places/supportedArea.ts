@@ -1,6 +1,6 @@
 import { lazy } from '../names/lazy';
 import type { Point } from '../schemas/common';
-import outlines from './generated/outlines.json';
+import outlines from './generated/outlines.json' with { type: 'json' };
 import { contains, nearestEdge, toOutline, type Outline } from './outline';
 
 // Both sets of outlines are simplified, so a real riverbank can lie just outside them.

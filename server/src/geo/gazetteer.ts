@@ -1,6 +1,6 @@
 import type { Place } from '@nestwick/contract';
 import { lazy, rangeStartingWith } from '@nestwick/contract/places';
-import tables from './generated/gazetteer.json';
+import tables from './generated/gazetteer.json' with { type: 'json' };
 
 export interface Town extends Place {
   /** Zero where it is unknown. */
