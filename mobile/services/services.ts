@@ -1,3 +1,4 @@
+import type { Subscription } from '@nestwick/contract';
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { MapViewProps } from './device/mapView';
@@ -17,11 +18,14 @@ export interface Services {
   signIn: PlatformSignIn;
   tokenStore: TokenStore;
   files: FileStore;
+  /** How many characters of device storage the offline copy of the journal may take. */
+  journalRoom: number;
   mediaPicker: MediaPicker;
   position: PositionSource;
   DateTimeInput: DateTimeInput;
   push: PushAccess;
   billing: Billing | null;
+  openStoreSubscriptions(subscription: Subscription): Promise<void>;
   openSystemSettings(): Promise<void>;
 }
 

@@ -1,8 +1,10 @@
-import type { Identity, Platform, Point } from '@nestwick/contract';
+import type { Identity, Point } from '@nestwick/contract';
 import type { ComponentType } from 'react';
 
 export interface PlatformSignIn {
-  provider: Platform;
+  name: 'Apple' | 'Google';
+  /** Each platform requires its own button. */
+  Button: ComponentType<{ onPress: () => void }>;
   /** Resolves with null when the watcher backs out. */
   request(): Promise<Identity | null>;
   /** Makes the platform ask which account to use next time. */

@@ -1,0 +1,54 @@
+import { type NewPost, type Post, type PostChanges, postFieldsSchema } from '@nestwick/contract';
+import { pick } from 'es-toolkit/object';
+import type { Queued } from '@/stores/outbox';
+
+const FIELD_NAMES = postFieldsSchema.keyof().options;
+const CONTENT_NAMES = [...FIELD_NAMES, 'photoKey', 'videoKey'] as const;
+
+export const fieldsOf = (post: Post) => pick(post, FIELD_NAMES);
+
+export function nextUpload({ action, changes: { photo, video }, mediaKeys }: Queued) {
+  return action === 'save'
+    ? [photo, video].find((media) => media && !mediaKeys[media.file])
+    : undefined;
+}
+
+/** The part of an edit that shows the post to fewer people, or less exactly. */
+export function hidingPart({ base, changes }: Queued): PostChanges | null {
+  const part = {
+    ...(changes.visibility === 'bonds' &&
+      base.visibility === 'public' && { visibility: changes.visibility }),
+    ...(changes.coarsePublic &&
+      !base.coarsePublic &&
+      base.visibility === 'public' && { coarsePublic: true }),
+  };
+  return Object.keys(part).length > 0 ? part : null;
+}
+
+function mediaKeysOf({ changes: { photo, video }, mediaKeys }: Queued) {
+  return {
+    ...(photo !== undefined && { photoKey: photo && mediaKeys[photo.file] }),
+    ...(video !== undefined && { videoKey: video && mediaKeys[video.file] }),
+  };
+}
+
+export const creationOf = (queued: Queued): NewPost => ({
+  id: queued.base.id,
+  ...fieldsOf({ ...queued.base, ...queued.changes }),
+  ...mediaKeysOf(queued),
+});
+
+export function updateOf(queued: Queued): PostChanges {
+  const { base, changes } = queued;
+  const exposes = changes.visibility === 'public' || changes.coarsePublic === false;
+  return {
+    ...pick(changes, FIELD_NAMES),
+    ...mediaKeysOf(queued),
+    ...(exposes && { ifRevision: base.revision }),
+  };
+}
+
+/** True if the server's post differs from `base` by our own write alone, and by no other device's. */
+export const followsFrom = (base: Post, sent: PostChanges, reply: Post) =>
+  reply.revision <= base.revision + 1 &&
+  CONTENT_NAMES.every((name) => name in sent || reply[name] === base[name]);

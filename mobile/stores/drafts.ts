@@ -1,0 +1,36 @@
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { namesIn, type PostEdit } from '@/lib/posts/postEdit';
+import { recordStore } from '@/lib/storage/recordStore';
+import { useOutbox } from './outbox';
+
+export interface Refusal {
+  code: string;
+  message: string;
+  field?: string;
+}
+
+export interface Draft extends PostEdit {
+  savedAt: number;
+  /** Why the server turned it down, if it came back from the queue. */
+  refusal?: Refusal;
+}
+
+export const {
+  useRecords: useDrafts,
+  open: openDrafts,
+  change: changeDraft,
+} = recordStore<Draft>('drafts');
+
+export const discardDraft = (id: string) => changeDraft(id, () => undefined);
+
+/** A post is stored in its new place before it leaves the old, so a crash can leave it in both. */
+export async function dropDraftsAlreadyQueued() {
+  for (const [id, queued] of Object.entries(useOutbox.getState())) {
+    await changeDraft(id, (draft) =>
+      draft && isEqual(draft.changes, pick(queued.changes, namesIn(draft.changes)))
+        ? undefined
+        : draft,
+    );
+  }
+}

@@ -1,0 +1,70 @@
+import type { Post } from '@nestwick/contract';
+import { union } from 'es-toolkit/array';
+import { create } from 'zustand';
+import { type ChangeName, namesIn, type PostEdit } from '@/lib/posts/postEdit';
+import { recordStore } from '@/lib/storage/recordStore';
+import type { FileName } from '@/services/device/media';
+
+/** All that is still to be sent for one post. */
+export interface Queued extends PostEdit {
+  action: 'save' | 'delete';
+  queuedAt: number;
+  /** The server's key for each file that it already has. */
+  mediaKeys: Record<FileName, string>;
+  /** Changed since a request went out, so that its success doesn't cover them. */
+  editedSinceSent: ChangeName[];
+}
+
+export const {
+  useRecords: useOutbox,
+  open: openOutbox,
+  change: changeQueued,
+} = recordStore<Queued>('outbox');
+
+/** The post whose file is going out, and how much of it has, from 0 to 1. */
+export const useUploadProgress = create<{ postId: string | null; share: number }>(() => ({
+  postId: null,
+  share: 0,
+}));
+
+const entry = (action: Queued['action'], { base, changes, onServer }: PostEdit): Queued => ({
+  action,
+  base,
+  changes,
+  onServer,
+  queuedAt: Date.now(),
+  mediaKeys: {},
+  editedSinceSent: onServer === 'unknown' ? namesIn(changes) : [],
+});
+
+/** Resolves once the save is safe on the device. */
+export const queueSave = (edit: PostEdit) =>
+  changeQueued(edit.base.id, (queued) => {
+    if (!queued) return entry('save', edit);
+    if (queued.action === 'delete') throw new Error('This post is being deleted.');
+    // Choosing again who sees the post vouches for it as the watcher now knows it.
+    const vouched =
+      edit.changes.visibility &&
+      queued.onServer === 'yes' &&
+      edit.base.revision > queued.base.revision;
+    return {
+      ...queued,
+      base: vouched ? edit.base : queued.base,
+      changes: { ...queued.changes, ...edit.changes },
+      editedSinceSent:
+        queued.onServer === 'no' ? [] : union(queued.editedSinceSent, namesIn(edit.changes)),
+    };
+  });
+
+const deletion = (edit: PostEdit) => (edit.onServer === 'no' ? undefined : entry('delete', edit));
+
+export const queueDelete = (post: Post) =>
+  changeQueued(post.id, (queued) =>
+    deletion(
+      queued ?? { base: post, changes: {}, onServer: post.revision > 0 ? 'yes' : 'unknown' },
+    ),
+  );
+
+/** Gives up a queued edit or deletion of a post that the server has. A new post is deleted instead. */
+export const dropQueuedChanges = (id: string) =>
+  changeQueued(id, (queued) => (queued?.onServer === 'yes' ? undefined : queued));
