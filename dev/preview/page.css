@@ -1,0 +1,12 @@
+html {
+  background: #dfe7f3;
+}
+
+/* The transform makes the column, and not the window, the frame for dialogs and sheets. */
+body {
+  max-width: 430px;
+  margin: 0 auto !important;
+  background: #fff;
+  box-shadow: 0 0 40px rgb(13 40 90 / 18%);
+  transform: translateZ(0);
+}

@@ -1,0 +1,1 @@
+export { MyNestsScreen as default } from '@/components/journal/MyNestsScreen';

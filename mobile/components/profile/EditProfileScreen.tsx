@@ -1,0 +1,33 @@
+import { Button } from '@/components/common/Button';
+import { Header } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useProfileForm } from '@/hooks/useProfileForm';
+import { postKeys } from '@/lib/cache/postCache';
+import { queryClient } from '@/lib/cache/queryClient';
+import { toast } from '@/lib/toast';
+import { updateMe } from '@/services/api/me';
+import { useMe } from '@/stores/session';
+import { ProfileFields } from './ProfileFields';
+
+export function EditProfileScreen() {
+  const form = useProfileForm(useMe(), updateMe);
+  const leave = useLeaveGuard(form.changed);
+
+  async function save() {
+    if (!(await form.submit())) return;
+    void queryClient.invalidateQueries({ queryKey: postKeys.all });
+    toast('Profile saved');
+    leave();
+  }
+
+  return (
+    <Screen
+      background="surface"
+      header={<Header title="Edit profile" />}
+      footer={<Button label="Save" busy={form.saving} onPress={save} />}
+    >
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}

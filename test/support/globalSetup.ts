@@ -1,0 +1,5 @@
+import { buildPreview } from '../../dev/previewBuild';
+
+export default async function setUp() {
+  if (!process.env.SKIP_BUILD) await buildPreview();
+}
