@@ -1,29 +1,19 @@
+import { del, set, values } from 'idb-keyval';
 import type { FileName, FileStore } from '@/services/device/media';
-
-const settled = <Value>(request: IDBRequest<Value>) =>
-  new Promise<Value>((resolve, reject) => {
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-
-const opening = indexedDB.open('keyval-store');
-opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
-const database = settled(opening);
-const store = async () => (await database).transaction('keyval', 'readwrite').objectStore('keyval');
 
 const kept = new Map<FileName, { file: File; uri: string }>();
 const remember = (file: File) => kept.set(file.name, { file, uri: URL.createObjectURL(file) });
 
 /** `uriOf` answers at once, so this must finish before the app renders. */
 export async function openPreviewFiles() {
-  (await settled<File[]>((await store()).getAll())).forEach(remember);
+  (await values<File>()).forEach(remember);
 }
 
 export async function keepBlob(blob: Blob, extension: string): Promise<FileName> {
   // A chosen file is only a link to the disk until its bytes are read.
   const bytes = await blob.arrayBuffer();
   const file = new File([bytes], `${crypto.randomUUID()}.${extension}`, { type: blob.type });
-  await settled((await store()).put(file, file.name));
+  await set(file.name, file);
   remember(file);
   return file.name;
 }
@@ -42,7 +32,7 @@ export const previewFiles: FileStore = {
   async remove(name) {
     // Its address stays good until the page closes, for a picture that is still on screen.
     kept.delete(name);
-    await settled((await store()).delete(name));
+    await del(name);
   },
 
   list: async () => [...kept.keys()],

@@ -3,7 +3,7 @@ import { photoOrigin } from '@/lib/media/photoOrigin';
 import { checkClip, PREVIEW_EDGE, uploadableExtension } from '@/lib/media/rules';
 import type { MediaPicker } from '@/services/device/media';
 import { parse as parseExif } from 'exifr';
-import { askForFile } from './PickerSheet';
+import { askForFile } from './askForFile';
 import { decodePicture, toJpeg } from './pictures';
 import { keepBlob, previewFiles } from './previewFiles';
 import { frameOf, secondsOf } from './videoFrames';
