@@ -1,4 +1,4 @@
-import type { Platform, Receipt } from '@nestwick/contract';
+import type { Receipt } from '@nestwick/contract';
 import type { ProductId } from './catalogue';
 
 export type Phase = 'pending' | 'denied' | 'active' | 'grace' | 'hold' | 'expired' | 'refunded';
@@ -32,7 +32,6 @@ export const isUnpaid = (phase: Phase) => phase === 'pending' || phase === 'deni
 
 /** What the store tells a device about its account's purchase. */
 export interface PurchaseSummary {
-  store: Platform;
   originalTransactionId: string;
   productId: ProductId;
   nextProductId: ProductId;

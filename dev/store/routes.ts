@@ -15,10 +15,10 @@ const wishSchema = customerSchema.extend({
   askForApproval: z.boolean().optional(),
 });
 
-const eventSchema = z.object({
+const purchaseIdSchema = z.object({
   originalTransactionId: tokenSchema('The transaction id', 200),
-  type: z.enum(EVENT_TYPES),
 });
+const eventSchema = purchaseIdSchema.extend({ type: z.enum(EVENT_TYPES) });
 
 export function storeRouter(shop: Shop, serverUrl: () => string) {
   async function notify(purchase: Purchase, type: EventType) {
@@ -39,8 +39,8 @@ export function storeRouter(shop: Shop, serverUrl: () => string) {
       response.json({ items, nextCursor: null });
     })
     .get('/dev/store/purchases', async (request, response) => {
-      const { store, profileId } = parseOrRefuse(customerSchema, request.query);
-      response.json({ purchase: await shop.summary(store, profileId) });
+      const whose = parseOrRefuse(purchaseIdSchema.or(customerSchema), request.query);
+      response.json({ purchase: await shop.summary(whose) });
     })
     .post('/dev/store/purchases', async (request, response) => {
       const { purchase, event } = await shop.buy(parseOrRefuse(wishSchema, request.body));
@@ -51,7 +51,6 @@ export function storeRouter(shop: Shop, serverUrl: () => string) {
           ? { store: purchase.store, receipt: null }
           : await shop.receiptOf(purchase)),
         originalTransactionId: purchase.ids[0],
-        alreadyOwned: event === null,
       });
     })
     .post('/dev/store/events', async (request, response) => {

@@ -8,6 +8,7 @@ import { googleNotification, signPushToken } from './googleFormat';
 import {
   changeById,
   findByAccount,
+  findById,
   openLedger,
   saveEntry,
   storeAccountOf,
@@ -15,15 +16,18 @@ import {
 } from './ledger';
 import { afterEvent, isRunning, order, type Purchase } from './purchase';
 
-export interface Wish {
+interface Customer {
   store: Platform;
   profileId: string;
+}
+
+interface Wish extends Customer {
   productId: ProductId;
   askForApproval?: boolean;
 }
 
 /** The request that a store makes of the server. */
-export interface Notification {
+interface Notification {
   path: string;
   headers: Record<string, string>;
   body: object;
@@ -66,12 +70,16 @@ export async function openShop({ pool, now }: Pick<Parts, 'pool' | 'now'>) {
       }));
     },
 
-    async summary(store: Platform, profileId: string): Promise<PurchaseSummary | null> {
-      const purchase = await purchaseOf(store, profileId);
+    async summary(
+      whose: Customer | { originalTransactionId: string },
+    ): Promise<PurchaseSummary | null> {
+      const purchase =
+        'profileId' in whose
+          ? await purchaseOf(whose.store, whose.profileId)
+          : (await findById(pool, whose.originalTransactionId))?.purchase;
       if (!purchase) return null;
       const { ids, productId, nextProductId, phase, autoRenew, expiresAt } = purchase;
       return {
-        store,
         originalTransactionId: ids[0],
         productId,
         nextProductId,

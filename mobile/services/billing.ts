@@ -1,4 +1,4 @@
-import type { Platform, Receipt } from '@nestwick/contract';
+import type { Receipt } from '@nestwick/contract';
 
 export interface Period {
   unit: 'day' | 'week' | 'month' | 'year';
@@ -28,7 +28,6 @@ export type PurchaseResult =
   | { outcome: 'cancelled' | 'declined' | 'pending' };
 
 export interface BillingStatus {
-  store: Platform;
   /** The running subscription of the device's store account. */
   receipt: Receipt | null;
   hasPendingPurchase: boolean;
