@@ -2,7 +2,7 @@ import { distanceMeters, isInUs, stateAt } from '@nestwick/contract/places';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { typos } from '../../contract/test/support/typos';
-import { towns } from '../src/geo/gazetteer';
+import { towns, zipsStartingWith } from '../src/geo/gazetteer';
 import { localityAt } from '../src/geo/locality';
 import { searchPlaces } from '../src/geo/search';
 import { parksAndSites } from '../src/geo/sites';
@@ -57,6 +57,7 @@ describe('place search', () => {
     ['78701', 'Austin 78701, TX'],
     ['78701-1234', 'Austin 78701, TX'],
     ['1100 Congress Ave, Austin, TX 78701, USA', 'Austin 78701, TX'],
+    ['00907', 'San Juan 00907, PR'],
     ['12 Elm St, Concord, NH', 'Concord, NH'],
     ['saint louis', 'St. Louis, MO'],
     ['stlouis', 'St. Louis, MO'],
@@ -130,8 +131,8 @@ describe('the gazetteer', () => {
     expect(parksAndSites().filter((place) => stateAt(place) !== place.state)).toEqual([]);
   });
 
-  test('has no town that the US check refuses', () => {
-    expect(towns().filter((town) => !isInUs(town))).toEqual([]);
+  test('has no town or ZIP code that the US check refuses', () => {
+    expect([...towns(), ...zipsStartingWith('')].filter((place) => !isInUs(place))).toEqual([]);
   });
 
   test('frames Alaska around its mainland, though it crosses 180°', () => {
