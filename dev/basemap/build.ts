@@ -1,37 +1,23 @@
-import { GeoJSONVT } from '@maplibre/geojson-vt';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { nameLayers } from './names';
-import { terrainLayers } from './terrain';
-import { DEEPEST_TILE, TILE_FOLDER } from './tiles';
+import { readdirSync } from 'node:fs';
+import { generate } from '../../contract/scripts/generate';
+import { austinSketch } from './austin';
+import { TILE_FOLDER } from './tiles';
 
-const EXTENT = 8192;
 const folder = new URL(`../preview/public/${TILE_FOLDER}/`, import.meta.url);
-const cutting = { extent: EXTENT, maxZoom: DEEPEST_TILE, tolerance: 8, buffer: 64 };
 
-const terrain = Object.entries(terrainLayers()).map(
-  ([layer, shapes]) => [layer, new GeoJSONVT(shapes, cutting)] as const,
+const filesIn = (path: string) =>
+  readdirSync(new URL(path, import.meta.url)).map(
+    (name) => new URL(path + name, import.meta.url).href,
+  );
+
+// The sketch is written last, so its age stands for that of the tiles too.
+await generate(
+  import.meta.url,
+  `${folder.href}austin.json`,
+  async () => {
+    const { cutTiles } = await import('./cutTiles');
+    cutTiles(folder);
+    return austinSketch();
+  },
+  ['./', '../../server/src/geo/sites/', '../../server/src/geo/generated/'].flatMap(filesIn),
 );
-const names = Object.entries(nameLayers());
-
-mkdirSync(folder, { recursive: true });
-for (let zoom = 0; zoom <= DEEPEST_TILE; zoom++) {
-  const namesShown = names.map(([layer, all]) => {
-    const features = all.features.filter(
-      ({ properties }) => zoom === DEEPEST_TILE || properties?.from <= zoom,
-    );
-    return [layer, new GeoJSONVT({ ...all, features }, cutting)] as const;
-  });
-  for (let x = 0; x < 2 ** zoom; x++) {
-    for (let y = 0; y < 2 ** zoom; y++) {
-      const layers = [...terrain, ...namesShown].flatMap(([layer, index]) => {
-        const tile = index.getTile(zoom, x, y);
-        return tile ? [[layer, tile] as const] : [];
-      });
-      writeFileSync(
-        new URL(`${zoom}-${x}-${y}.pbf`, folder),
-        fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT }),
-      );
-    }
-  }
-}

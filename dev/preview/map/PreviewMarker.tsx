@@ -10,11 +10,9 @@ interface Props {
 
 export const PreviewMarker = memo(function PreviewMarker({ map, marker }: Props) {
   const { point, label, view, size, anchor, layer, onPress } = marker;
-  const [placed] = useState(() => {
-    const element = document.createElement('div');
-    element.style.zIndex = String(layer);
-    return new Marker({ element, anchor }).setLngLat(point);
-  });
+  const [placed] = useState(() =>
+    new Marker({ element: document.createElement('div'), anchor }).setLngLat(point),
+  );
 
   useLayoutEffect(() => {
     const element = placed.addTo(map).getElement();
@@ -27,6 +25,11 @@ export const PreviewMarker = memo(function PreviewMarker({ map, marker }: Props)
   useLayoutEffect(
     () => void placed.setLngLat([point.lng, point.lat]),
     [placed, point.lat, point.lng],
+  );
+
+  useLayoutEffect(
+    () => placed.getElement().style.setProperty('z-index', String(layer)),
+    [placed, layer],
   );
 
   return createPortal(

@@ -5,12 +5,13 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
+import { fonts } from '@/theme';
 import { DEEPEST_TILE, TILE_FOLDER } from '../../basemap/tiles';
 
 // Zooms here are MapLibre's, which are one less than the app's.
 
 export const LAND = '#EFF2E1';
-export const MAP_FONT = ['Inter_500Medium'];
+export const MAP_FONT = [fonts.regular];
 
 const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
@@ -45,6 +46,37 @@ const line = (
   paint,
 });
 
+// Points to the metre at zoom 0, at Austin's latitude.
+const POINTS_PER_METER = 512 / 34_600_000;
+
+const trueWidthAt = (zoom: number, edge: number): ExpressionSpecification => [
+  '+',
+  edge,
+  ['*', ['get', 'meters'], POINTS_PER_METER * 2 ** zoom],
+];
+
+const sketched = (sort: string, color: string, edge: number): LineLayerSpecification => ({
+  id: sort + color,
+  source: 'austin',
+  type: 'line',
+  minzoom: 6,
+  maxzoom: 15,
+  filter: ['==', ['get', 'sort'], sort],
+  layout: { 'line-join': 'round', 'line-cap': 'round' },
+  paint: {
+    'line-color': byZoom(13.5, color, 15, LAND),
+    'line-width': [
+      'interpolate',
+      ['exponential', 2],
+      ['zoom'],
+      6,
+      trueWidthAt(6, edge),
+      15,
+      trueWidthAt(15, edge),
+    ],
+  },
+});
+
 const isDue: ExpressionSpecification = ['<=', ['get', 'from'], ['zoom']];
 
 const names = (
@@ -72,6 +104,7 @@ export const basemapStyle = (): StyleSpecification => ({
       tiles: [`${location.origin}/${TILE_FOLDER}/{z}-{x}-{y}.pbf`],
       maxzoom: DEEPEST_TILE,
     },
+    austin: { type: 'geojson', data: `${location.origin}/${TILE_FOLDER}/austin.json` },
   },
   layers: [
     { id: 'sea', type: 'background', paint: { 'background-color': WATER } },
@@ -90,6 +123,10 @@ export const basemapStyle = (): StyleSpecification => ({
       'line-opacity': byZoom(10.5, 1, 12, 0),
     }),
     fill('lakes', WATER),
+    sketched('park', '#D5E8C4', 0),
+    sketched('water', '#B0D5F2', 0.8),
+    sketched('highway', '#DDD6C0', 2.4),
+    sketched('highway', '#FFFFFF', 0.8),
     line('stateLines', [0, 14], { 'line-color': '#C3BBA6', 'line-width': byZoom(2, 0.6, 8, 1.6) }),
     line('borders', [0, 12], { 'line-color': '#A69D88', 'line-width': byZoom(1, 0.7, 8, 2) }),
     names('seaNames', '#46749E', { 'text-size': 12, 'text-letter-spacing': 0.08 }, 11),
@@ -105,6 +142,7 @@ export const basemapStyle = (): StyleSpecification => ({
       'text-padding': 8,
       'symbol-sort-key': ['-', people],
     }),
+    names('sites', '#55703F', { 'text-size': 11, 'text-max-width': 9, 'text-padding': 6 }),
     names('countryNames', '#6F6754', { ...capitals, 'text-size': 12, 'text-max-width': 12 }, 3),
   ],
 });

@@ -38,7 +38,7 @@
   background: none;
   color: #4d493f;
   font:
-    10px/18px Inter_500Medium,
+    10px/18px Inter-Regular,
     sans-serif;
   white-space: nowrap;
   pointer-events: none;

@@ -1,5 +1,6 @@
 import type { Bounds, Point } from '@nestwick/contract';
-import { clamp } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import type { Camera, Size } from '@/services/device/mapView';
 
 /** Screen points, growing east and south. */
@@ -68,6 +69,18 @@ export const contains = ({ west, south, east, north }: Bounds, { lat, lng }: Poi
   lat >= south &&
   lat <= north &&
   (west <= east ? lng >= west && lng <= east : lng >= west || lng <= east);
+
+/** For points that lie within half the globe of the first. */
+export function boundsAround(points: Point[]): Bounds {
+  const eastOfFirst = ({ lng }: Point) => wrapLongitude(lng - (points[0]?.lng ?? 0));
+  const lats = points.map(({ lat }) => lat);
+  return {
+    west: minBy(points, eastOfFirst)?.lng ?? 0,
+    south: Math.min(...lats),
+    east: maxBy(points, eastOfFirst)?.lng ?? 0,
+    north: Math.max(...lats),
+  };
+}
 
 export const cornersOf = ({ west, south, east, north }: Bounds): Point[] => [
   { lat: south, lng: west },

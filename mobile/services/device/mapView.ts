@@ -24,7 +24,7 @@ export interface CameraMove {
 }
 
 export interface MapMarker {
-  /** Changes whenever the look does, since Android keeps a picture of the first one. */
+  /** Without a bundled image it must change with the look: Android keeps a picture of the view. */
   id: string;
   point: Point;
   label: string;

@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `active`, Android's back button calls `onBack` and does not leave the screen. */
+export function useBackButton(active: boolean, onBack: () => void) {
+  const isFocused = useIsFocused();
+  const goBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!active || !isFocused || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [active, isFocused]);
+}
