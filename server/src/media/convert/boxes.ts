@@ -1,6 +1,6 @@
 import { Unusable } from './task';
 
-/** The first box of each type at one level of an MP4 or MOV file. */
+/** The first box of each type at one level of an MP4, MOV or HEIC file. */
 function boxesIn(bytes: Buffer) {
   const boxes = new Map<string, Buffer>();
   for (let start = 0; start + 16 <= bytes.length;) {
@@ -18,6 +18,11 @@ function boxesIn(bytes: Buffer) {
     start += size;
   }
   return boxes;
+}
+
+/** The HEIC decoder would leave the missing tiles blank and say nothing. */
+export function checkNotCutShort(file: Buffer) {
+  boxesIn(file);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { LIMITS, SERVED_PHOTO_EDGE } from '@nestwick/contract';
 import decode from 'heic-decode';
 import sharp from 'sharp';
+import { checkNotCutShort } from './boxes';
 import { Unusable } from './task';
 import { within } from './within';
 
@@ -23,6 +24,7 @@ function withProfile(jpeg: Buffer, profile: Buffer) {
 }
 
 async function decodeUpright(heic: Buffer) {
+  checkNotCutShort(heic);
   const images = await decode.all({ buffer: heic });
   try {
     const [image] = images;

@@ -1,0 +1,87 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { beforeAll, expect, test, vi } from 'vitest';
+import * as scratch from '../src/media/scratch';
+import { MOST_WAITING } from '../src/media/workers';
+import { ok, refusal, startTestServer, useTestServer } from './support';
+import { makePhoto, upload } from './support/media';
+import { storedFiles } from './support/mediaChecks';
+
+const server = useTestServer();
+const opened = vi.spyOn(scratch, 'openScratchFile');
+let watcher;
+beforeAll(async () => void (watcher = await server.watcher()));
+
+async function expectNothingLeft() {
+  await expect
+    .poll(() => opened.mock.settledResults.filter(({ value }) => value.fd > 0))
+    .toEqual([]);
+  expect(await storedFiles(server)).toEqual([]);
+  expect(await server.sql('SELECT FROM media')).toEqual([]);
+}
+
+test('an upload has no name on disk while it arrives, and is freed when cut halfway', async () => {
+  const cut = request(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${watcher.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+    },
+  });
+  const hungUp = new Promise((resolve) => cut.on('error', resolve));
+  cut.write('--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n');
+  cut.write(Buffer.concat([await makePhoto()], 500_000));
+  await expect
+    .poll(async () => (await opened.mock.settledResults[0].value.stat()).size, { timeout: 20_000 })
+    .toBe(500_000);
+
+  // All that a server killed at this moment would leave.
+  expect(await storedFiles(server)).toEqual([]);
+
+  cut.destroy();
+  await hungUp;
+  await expectNothingLeft();
+});
+
+test('a disk that is full as an upload arrives gives a refusal to retry later', async () => {
+  const full = new Error('ENOSPC: no space left on device, open');
+  opened.mockRejectedValueOnce(Object.assign(full, { syscall: 'open' }));
+  const photo = Buffer.concat([await makePhoto()], 3_000_000);
+  expect(await refusal(upload(watcher, photo))).toBe('507 storage_full');
+  await expectNothingLeft();
+});
+
+test('a disk that fills between photo and thumbnail keeps neither', async ({ onTestFinished }) => {
+  const workerFile = new URL('./support/fullDiskWorker.js', import.meta.url);
+  const media = { ...server.context.media, workerFile };
+  const cramped = await startTestServer({ media }, server.scratch);
+  onTestFinished(() => cramped.close());
+
+  expect(await refusal(upload(cramped.as(watcher.token), await makePhoto()))).toBe(
+    '507 storage_full',
+  );
+  await expectNothingLeft();
+});
+
+test('clean-up removes the empty file of a server killed as an upload began', async () => {
+  const incoming = join(server.context.media.directory, 'incoming');
+  await writeFile(join(incoming, 'left-behind'), '');
+  await server.runJob('media-clean-up');
+  expect(await readdir(incoming)).toEqual([]);
+});
+
+test('past the waiting line’s length uploads are told to come back, and then get in', async () => {
+  const photo = await makePhoto(1200, 900);
+  const replies = await Promise.all(
+    Array.from({ length: MOST_WAITING * 3 }, () => upload(watcher, photo)),
+  );
+  const turnedAway = replies.filter(({ status }) => status !== 201);
+
+  expect(turnedAway.length).toBeGreaterThan(0);
+  expect(replies.length - turnedAway.length).toBeGreaterThanOrEqual(MOST_WAITING);
+  for (const reply of turnedAway) {
+    expect(reply).toMatchObject({ status: 429, headers: { 'retry-after': '10' } });
+  }
+  await ok(upload(watcher, photo));
+});
