@@ -1,0 +1,1 @@
+export { BondsScreen as default } from '@/components/bonds/BondsScreen';

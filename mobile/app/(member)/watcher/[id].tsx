@@ -1,0 +1,1 @@
+export { WatcherScreen as default } from '@/components/watcher/WatcherScreen';

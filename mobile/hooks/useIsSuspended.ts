@@ -1,0 +1,3 @@
+import { useSession } from '@/stores/session';
+
+export const useIsSuspended = () => useSession(({ profile }) => profile?.status === 'suspended');
