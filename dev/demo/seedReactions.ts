@@ -1,0 +1,60 @@
+import { endpoints } from '@nestwick/contract';
+import { ABOUT_ANY, ABOUT_BIRD } from './content/conversations';
+import { areBonded, WATCHERS } from './content/watchers';
+import { DAY_MS } from './planPosts';
+import type { Random } from './random';
+import type { SavedPost } from './seedPosts';
+import { settleAll } from './settleAll';
+import type { Stage } from './stage';
+
+/** The newest posts are the ones that people open first, so most of the company goes to them. */
+const LIVELY_POSTS = 45;
+
+function planReactions(random: Random, { owner, fields }: SavedPost, isLively: boolean) {
+  const interest = isLively ? 0.6 : 0.2;
+  const fans = WATCHERS.filter((watcher) =>
+    areBonded(watcher, owner)
+      ? random.chance(interest)
+      : watcher !== owner && fields.visibility === 'public' && random.chance(interest / 3),
+  );
+  const exchanges = fans
+    .filter(() => random.chance(interest * 0.6))
+    .map((visitor, index) => ({
+      visitor,
+      exchange: index === 1 ? ABOUT_BIRD[fields.species] : random.deal(ABOUT_ANY[fields.kind]),
+    }));
+  return { fans, exchanges };
+}
+
+/** Likes, comments and replies, each within a day of its post. */
+export async function seedReactions(
+  { act }: Stage,
+  random: Random,
+  posts: SavedPost[],
+  now: number,
+) {
+  async function reactTo(post: SavedPost, isLively: boolean) {
+    const { fans, exchanges } = planReactions(random, post, isLively);
+    const params = { id: post.id };
+    const pause = Math.min(DAY_MS, now - post.savedAt) / (exchanges.length * 2 + 2);
+    let time = post.savedAt + pause;
+
+    for (const fan of fans) await act(fan, time, endpoints.likePost, { params });
+    for (const { visitor, exchange } of exchanges) {
+      const [comment, reply] = exchange;
+      const { id: parentId } = await act(visitor, time, endpoints.createComment, {
+        params,
+        body: { body: comment },
+      });
+      if (reply) {
+        await act(post.owner, time + pause, endpoints.createComment, {
+          params,
+          body: { body: reply, parentId },
+        });
+      }
+      time += 2 * pause;
+    }
+  }
+
+  await settleAll(posts.map((post, index) => reactTo(post, index >= posts.length - LIVELY_POSTS)));
+}

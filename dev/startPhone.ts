@@ -1,0 +1,30 @@
+import { lanNetwork } from 'lan-network';
+import { launch } from './launch/launch';
+import { optionsFromEnvironment } from './server/options';
+import { exitOnSetupProblem, SetupProblem } from './server/setupProblem';
+
+async function localNetworkAddress() {
+  const { address, internal } = await lanNetwork({ noDhcp: true });
+  if (!internal) return address;
+  throw new SetupProblem(
+    "This machine is on no network. Join the phone's, or set API_HOST to an address it can reach.",
+  );
+}
+
+const host =
+  optionsFromEnvironment().host ?? (await localNetworkAddress().catch(exitOnSetupProblem));
+
+const { apiStarted } = await launch({
+  project: 'phone',
+  host,
+  expoFlags: ['--dev-client', '--lan'],
+  expoEnvironment: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  stdio: 'inherit',
+}).catch(exitOnSetupProblem);
+
+const api = await apiStarted.catch(exitOnSetupProblem);
+console.log(`
+The API is at ${api.url}. Anyone on this network can use its test accounts.
+Scan the code with a phone that has the development build. To install that, run
+"npx expo run:ios --device" or "npx expo run:android --device" in dev/phone.
+`);
