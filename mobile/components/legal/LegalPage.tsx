@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
@@ -8,9 +9,10 @@ interface Props {
   title: string;
   /** Paragraphs under their headings. */
   sections: Record<string, string[]>;
+  children?: ReactNode;
 }
 
-export function LegalPage({ title, sections }: Props) {
+export function LegalPage({ title, sections, children }: Props) {
   const styles = useStyles();
   return (
     <Screen background="surface" header={<Header title={title} />}>
@@ -26,6 +28,7 @@ export function LegalPage({ title, sections }: Props) {
           ))}
         </View>
       ))}
+      {children}
     </Screen>
   );
 }
