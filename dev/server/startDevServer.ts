@@ -33,9 +33,9 @@ export async function startDevServer(options: DevServerOptions) {
   ]);
   push.attach(server.httpServer);
 
-  async function close() {
+  async function close(drainMs = 1000) {
     push.close();
-    await server.close(1000);
+    await server.close(drainMs);
     await store.close();
     if (!options.parts?.pool) await parts.pool.end();
   }
