@@ -5,6 +5,7 @@ import { FlagIcon } from '@/assets/icon/settings/FlagIcon';
 import { SilenceIcon } from '@/assets/icon/settings/SilenceIcon';
 import { Button } from '@/components/common/Button';
 import { TaskButton } from '@/components/common/TaskButton';
+import { refetchPosts } from '@/lib/cache/postCache';
 import { goBack } from '@/lib/navigation';
 import { muteWatcher } from '@/lib/social/mutes';
 import { useMe } from '@/stores/session';
@@ -17,6 +18,14 @@ interface Props {
 export function PostSafetyActions({ post }: Props) {
   const [reporting, setReporting] = useState(false);
   if (useMe().id === post.ownerId) return null;
+
+  // This report may be the one that hides the post, so the screen doesn't stay to find it gone.
+  function leave() {
+    setReporting(false);
+    goBack();
+    void refetchPosts();
+  }
+
   return (
     <View>
       <View style={styles.actions}>
@@ -36,7 +45,12 @@ export function PostSafetyActions({ post }: Props) {
         />
       </View>
       {reporting && (
-        <ReportSheet targetType="post" targetId={post.id} onClose={() => setReporting(false)} />
+        <ReportSheet
+          targetType="post"
+          targetId={post.id}
+          onSent={leave}
+          onClose={() => setReporting(false)}
+        />
       )}
     </View>
   );

@@ -4,12 +4,13 @@ import { ReportForm } from './ReportForm';
 
 interface Props extends ReportTarget {
   onClose: () => void;
+  onSent?: () => void;
 }
 
-export function ReportSheet({ onClose, ...target }: Props) {
+export function ReportSheet({ onClose, onSent = onClose, ...target }: Props) {
   return (
     <Sheet title={`Report ${target.targetType}`} onClose={onClose}>
-      <ReportForm target={target} onSent={onClose} />
+      <ReportForm target={target} onSent={onSent} />
     </Sheet>
   );
 }
