@@ -15,6 +15,7 @@ const INNOCENT = [
   'Checked 5/12, 5/16 and 2026-05-20.',
   'Take I-35 N, 90 W to the gate.',
   'Flocks of 40 30 25 100 12 15 passed.',
+  'Perhaps 35,000-80,000 Snow Geese.',
   'About 40, 100 at most.',
   `Nest 35' 6" up, 100' 2" from the trail.`,
   'Band 1234-56789, call 512-555-0142.',

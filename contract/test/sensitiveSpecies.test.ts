@@ -32,6 +32,7 @@ test.each([
   'Strix nebulosa',
   'S. nebulosa',
   'GGOW?',
+  '#GreatGrayOwlNest',
   'graet gray owl',
   'Barred Owl or Great Gray Owl',
 ])('%j is a Great Gray Owl', (species) =>
@@ -75,7 +76,13 @@ test('no other bird is taken for a sensitive one', () => {
       code,
       ...aliases,
     ])
-    .concat('Unknown bird', 'owl', 'Greater Prairie-Chicken', 'screech owl spotted by the barn')
+    .concat(
+      'Unknown bird',
+      'owl',
+      'Mallard in lotus',
+      'Greater Prairie-Chicken',
+      'screech owl spotted by the barn',
+    )
     .filter((text) =>
       [WISCONSIN, WYOMING, TEXAS, MARYLAND].some((at) => sensitiveReason(text, at)),
     );

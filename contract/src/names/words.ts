@@ -9,12 +9,9 @@ export const foldWords = (text: string): string[] =>
     .replace(SILENT, '')
     .match(/[a-z0-9]+/g) ?? [];
 
-// One slip in a shorter name gives too many real words.
-const SHORTEST_WITH_SLIP = 5;
-
 /** True if one letter added, dropped, changed or swapped makes the two the same. */
 export function isSlipFor(typed: string, key: string): boolean {
-  if (key.length < SHORTEST_WITH_SLIP || Math.abs(typed.length - key.length) > 1) return false;
+  if (Math.abs(typed.length - key.length) > 1) return false;
   let at = 0;
   while (at < key.length && typed[at] === key[at]) at++;
   const [left, right] = [typed.slice(at), key.slice(at)];

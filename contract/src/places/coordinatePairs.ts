@@ -18,9 +18,9 @@ const LOOKALIKES: [RegExp, string][] = [
   [/[‘’′´`ʹʼ]/g, "'"],
   [/[“”″ʺ]/g, '"'],
   [/[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, ' '],
-  // Decimal commas, as in "41,63 -70,62".
+  // Decimal commas, as in "41,63 -70,62", but not the thousands of "35,000-80,000 geese".
   [
-    /(?<![\d.])(\d{1,3}),(\d{2,}°? ?[ns]?[,;]? ?[ew-]? ?\b\d{1,3}),(\d{2,})(?![\d.]\d)/gi,
+    /(?<![\d.])(\d{1,3}),(?!\d{3}\b)(\d{2,}°? ?[ns]?[,;]? ?[ew-]? ?\b\d{1,3}),(\d{2,})(?![\d.]\d)/gi,
     '$1.$2.$3',
   ],
 ];
@@ -40,8 +40,8 @@ const SIXTIETHS = /[0-5]?\d/.source;
 const FRACTION = /(?:\.\d+)?(?!\.?\d)/.source;
 
 const DECIMAL = `${DEGREES}${FRACTION}(?:${DEGREE_SIGN})?`;
-const SECONDS = `(?:${MINUTE_SIGN} ?|[: ])${SIXTIETHS}${FRACTION}(?:${SECOND_SIGN})?`;
-const WITH_MINUTES = `${DEGREES}(?:${DEGREE_SIGN} ?|[: ])${SIXTIETHS}(?:${SECONDS}|${FRACTION}(?:${MINUTE_SIGN})?)`;
+const SECONDS = `(?:${MINUTE_SIGN} ?|[-: ])${SIXTIETHS}${FRACTION}(?:${SECOND_SIGN})?`;
+const WITH_MINUTES = `${DEGREES}(?:${DEGREE_SIGN} ?|[-: ])${SIXTIETHS}(?:${SECONDS}|${FRACTION}(?:${MINUTE_SIGN})?)`;
 
 const LABEL = /(?:"?(lat|lon|lng)(?:itude|gitude|g)?\.?"? ?[:=]? {0,3})?/.source;
 const HEMISPHERE = /(north|south|east|west|[nsew])(?![a-z])/.source;

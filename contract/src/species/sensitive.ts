@@ -7,6 +7,8 @@ import { birdWords, singularsOf } from './birdWords';
 import { allSpecies } from './list';
 import { SENSITIVE_BIRDS, type SensitiveBird } from './sensitiveList';
 
+// A shorter name lies inside, or one slip from, too many ordinary words.
+const SHORTEST_INEXACT = 6;
 const LONGEST_NAME_WORDS = 6;
 
 const keyOf = (name: string) => birdWords(name).join('');
@@ -33,8 +35,12 @@ function readRun(words: string[]): SensitiveBird[] | null {
 
   const exact = matching((form, key) => form === key);
   if (exact.length > 0 || forms.some((form) => others.has(form))) return exact;
-  const misspelled = matching(isSlipFor);
-  return misspelled.length > 0 ? misspelled : null;
+  const inexact = matching(
+    (form, key) =>
+      key.length >= SHORTEST_INEXACT &&
+      (isSlipFor(form, key) || (words.length === 1 && form.includes(key))),
+  );
+  return inexact.length > 0 ? inexact : null;
 }
 
 /** Reads the longest name at each word, so that a Pacific Loon is not the "loon" of the list. */

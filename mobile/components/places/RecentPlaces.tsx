@@ -17,7 +17,7 @@ export function RecentPlaces({ onChoose }: Props) {
     return (
       <Placeholder
         title="Where to?"
-        text="Search for a town, county, ZIP code, national park or refuge, or paste coordinates or a map link."
+        text="Type a town, ZIP code, park or refuge, or paste coordinates or a map link."
       />
     );
   }
