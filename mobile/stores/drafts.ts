@@ -8,6 +8,7 @@ export interface Refusal {
   code: string;
   message: string;
   field?: string;
+  at: number;
 }
 
 export interface Draft extends PostEdit {
@@ -34,3 +35,7 @@ export async function dropDraftsAlreadyQueued() {
     );
   }
 }
+
+/** Refused for want of Premium and untouched since, so it can go again with no second look. */
+export const awaitsPremium = ({ refusal, savedAt }: Draft) =>
+  refusal?.code === 'premium_required' && refusal.at === savedAt;

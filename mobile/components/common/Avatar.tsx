@@ -2,7 +2,7 @@ import type { PublicProfile } from '@nestwick/contract';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { PersonIcon } from '@/assets/icon/common/PersonIcon';
-import { mediaUri } from '@/lib/mediaUri';
+import { pictureSource } from '@/lib/mediaUri';
 import { colors, radius } from '@/theme';
 import { Text } from './Text';
 
@@ -31,7 +31,7 @@ export function Avatar({ profile: { displayName, photoUrl }, size }: Props) {
       {photoUrl && (
         <Image
           alt=""
-          source={mediaUri(photoUrl)}
+          source={pictureSource(photoUrl)}
           recyclingKey={displayName}
           style={StyleSheet.absoluteFill}
         />

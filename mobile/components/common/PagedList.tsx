@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import { toastError } from '@/lib/toast';
 import { scaledStyles, space } from '@/theme';
@@ -9,6 +9,7 @@ import { NotLoaded } from './NotLoaded';
 import { Spinner } from './Spinner';
 
 interface Props<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   query: UseInfiniteQueryResult;
   /** Completes "Couldn't load …". */
   subject: string;

@@ -13,15 +13,30 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Nearly full height, for children that scroll by themselves. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 const CLEAR_OF_STATUS_BAR = 64;
+const TALL = {
+  snapPoints: ['100%'],
+  enableDynamicSizing: false,
+  enableContentPanningGesture: false,
+};
 const TIMING = { duration: motion.sheet };
 
 /** A modal sheet as tall as its content, open while mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, tall, children }: Props) {
   const styles = useStyles();
+  const heading = (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title" style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon={CloseIcon} label="Close" onPress={onClose} />
+    </View>
+  );
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -36,19 +51,22 @@ export function Sheet({ title, onClose, children }: Props) {
             handleComponent={GrabBar}
             topInset={CLEAR_OF_STATUS_BAR}
             enablePanDownToClose
+            {...(tall && TALL)}
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <SafeAreaView edges={['bottom']} style={styles.content}>
-                <View style={styles.heading}>
-                  <Text role="heading" variant="title" style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon={CloseIcon} label="Close" onPress={onClose} />
-                </View>
+            {tall ? (
+              <SafeAreaView edges={['bottom']} style={styles.fill}>
+                {heading}
                 {children}
               </SafeAreaView>
-            </BottomSheetScrollView>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {heading}
+                <SafeAreaView edges={['bottom']} style={styles.content}>
+                  {children}
+                </SafeAreaView>
+              </BottomSheetScrollView>
+            )}
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
@@ -64,5 +82,11 @@ const useStyles = scaledStyles(({ size }) => ({
     paddingHorizontal: size(space.card),
     paddingBottom: size(space.gutter),
   },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: size(8) },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: size(space.gutter),
+    paddingRight: size(space.card),
+    paddingBottom: size(space.listGap),
+  },
 }));

@@ -2,7 +2,7 @@ import type { Post } from '@nestwick/contract';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { ClipIcon } from '@/assets/icon/post/ClipIcon';
-import { mediaUri } from '@/lib/mediaUri';
+import { pictureSource } from '@/lib/mediaUri';
 import { hasVideo } from '@/lib/posts/postEdit';
 import { colors, radius, scaledStyles } from '@/theme';
 import { KINDS } from './wording';
@@ -20,7 +20,7 @@ export function Thumbnail({ post }: Props) {
       {post.thumbUrl && (
         <Image
           alt=""
-          source={mediaUri(post.thumbUrl)}
+          source={pictureSource(post.thumbUrl)}
           recyclingKey={post.id}
           style={StyleSheet.absoluteFill}
         />

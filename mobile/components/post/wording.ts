@@ -12,3 +12,9 @@ export const KINDS = {
   nest: { label: 'Nest', icon: NestIcon },
   sighting: { label: 'Sighting', icon: BinocularsIcon },
 };
+
+/** By a post's present visibility. */
+export const VISIBILITY_CHANGES = {
+  bonds: { label: 'Make public', icon: GlobeIcon, color: 'public' },
+  public: { label: 'Make bonds only', icon: PadlockIcon, color: 'bonds' },
+} as const;

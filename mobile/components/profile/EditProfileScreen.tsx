@@ -3,7 +3,6 @@ import { Header } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useProfileForm } from '@/hooks/useProfileForm';
-import { postKeys } from '@/lib/cache/postCache';
 import { queryClient } from '@/lib/cache/queryClient';
 import { toast } from '@/lib/toast';
 import { updateMe } from '@/services/api/me';
@@ -16,7 +15,7 @@ export function EditProfileScreen() {
 
   async function save() {
     if (!(await form.submit())) return;
-    void queryClient.invalidateQueries({ queryKey: postKeys.all });
+    void queryClient.invalidateQueries();
     toast('Profile saved');
     leave();
   }

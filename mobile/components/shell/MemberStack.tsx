@@ -1,9 +1,10 @@
+import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { colors } from '@/theme';
 import { BackgroundWork } from './BackgroundWork';
-import { PlainStack } from './PlainStack';
+import { STACK_OPTIONS } from './PlainStack';
 
 export function MemberStack() {
   return (
@@ -11,7 +12,10 @@ export function MemberStack() {
       <OfflineBanner />
       {/* Measured again, so that screens under the banner leave no room for the status bar. */}
       <SafeAreaProvider>
-        <PlainStack />
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
       </SafeAreaProvider>
       <BackgroundWork />
     </View>

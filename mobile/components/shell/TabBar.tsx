@@ -7,6 +7,7 @@ import { RingsIcon } from '@/assets/icon/tab/RingsIcon';
 import { SlidersIcon } from '@/assets/icon/tab/SlidersIcon';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
+import { useIncomingCount } from '@/hooks/useBonds';
 import { formatCount } from '@/lib/format';
 import { colors, radius, scaledStyles } from '@/theme';
 
@@ -20,7 +21,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const incoming = 0;
+  const incoming = useIncomingCount();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, title, icon: Glyph }) => {

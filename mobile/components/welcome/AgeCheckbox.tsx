@@ -1,42 +1,46 @@
 import { Checkbox } from 'expo-checkbox';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
-import { colors, radius, scaledStyles, TOUCH_TARGET } from '@/theme';
+import { colors, radius, scaledStyles } from '@/theme';
 
 interface Props {
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
 
-const STATEMENT = 'I am 18 or older and in the US';
+// The box alone is too small for a thumb and takes no label, so the row is the control.
+const DRAWING_ONLY = { 'aria-hidden': true, inert: true };
 
 export function AgeCheckbox({ checked, onChange }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      {/* Widens the small box's target to the whole row. Screen readers use the box itself. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!checked)} style={styles.target}>
-        <Text variant="bodyStrong">{STATEMENT}</Text>
-      </Pressable>
-      <Checkbox
-        aria-label={STATEMENT}
-        value={checked}
-        onValueChange={onChange}
-        color={colors.blue}
-        style={styles.box}
-      />
-    </View>
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={styles.row}
+    >
+      <View {...DRAWING_ONLY} style={styles.untouchable}>
+        <Checkbox value={checked} color={colors.blue} style={styles.box} />
+      </View>
+      <Text variant="bodyStrong" style={styles.statement}>
+        I am 18 or older and in the US
+      </Text>
+    </Tappable>
   );
 }
 
 const useStyles = scaledStyles(({ size }) => ({
-  row: { justifyContent: 'center' },
-  target: {
-    minHeight: TOUCH_TARGET,
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: size(12),
     padding: size(16),
-    paddingLeft: 52,
     borderRadius: radius.field,
     backgroundColor: colors.blueTint,
   },
-  box: { position: 'absolute', left: 16, width: 24, height: 24, borderRadius: 6 },
+  untouchable: { pointerEvents: 'none' },
+  box: { width: 24, height: 24 },
+  statement: { flex: 1 },
 }));

@@ -23,7 +23,7 @@ export function OnboardingScreen() {
     <>
       {!ageConfirmed && (
         <Text variant="secondary" color="muted" centered>
-          Nestwick is for adults in the US. Tick the box to continue.
+          Nestwick is for US adults. Tick the box to save.
         </Text>
       )}
       <Button label="Save" disabled={!ageConfirmed} busy={form.saving} onPress={form.submit} />

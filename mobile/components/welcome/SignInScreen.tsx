@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { LegalLinks } from '@/components/premium/LegalLinks';
 import { signIn } from '@/lib/session/account';
 import { messageOf } from '@/services/api/apiError';
 import { services } from '@/services/services';
@@ -31,6 +32,7 @@ export function SignInScreen() {
         <Notice text="Your session has ended. Sign in again, and anything waiting to upload will go on its way." />
       )}
       {action()}
+      <LegalLinks />
     </>
   );
 

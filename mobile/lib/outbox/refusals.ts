@@ -27,7 +27,7 @@ export async function handleFailure(error: unknown, tried: Queued, sending: Send
   if (error.code === 'premium_required' && (await sending.recheckPremium())) throw error;
   if (sending.signal.aborted) return;
 
-  const refusal = { code: error.code, message: error.message, field: error.field };
+  const refusal = { code: error.code, message: error.message, field: error.field, at: Date.now() };
   const gone = ID_IS_SPENT.includes(error.code);
   let draftId: string | null | undefined;
   await changeQueued(id, async (current) => {
@@ -41,7 +41,7 @@ export async function handleFailure(error: unknown, tried: Queued, sending: Send
         onServer,
         changes: { ...changes, ...open?.changes },
         refusal,
-        savedAt: Date.now(),
+        savedAt: refusal.at,
       }));
     }
     draftId = kept?.base.id ?? null;

@@ -1,8 +1,18 @@
 import type { Post } from '@nestwick/contract';
+import { findPositionsInText } from '@nestwick/contract/places';
 import { GlobeIcon } from '@/assets/icon/post/GlobeIcon';
 import { ask } from '@/stores/dialogs';
 
-export const askToPublish = ({ kind, coarsePublic }: Pick<Post, 'kind' | 'coarsePublic'>) =>
+export const isExactPublicNest = ({ kind, visibility, coarsePublic }: Post) =>
+  kind === 'nest' && visibility === 'public' && !coarsePublic;
+
+/** Coordinates or a map link in the notes would undo the rounding. */
+export const notesGiveSpotAway = ({ visibility, coarsePublic, notes }: Post) =>
+  visibility === 'public' && coarsePublic && findPositionsInText(notes).length > 0;
+
+export const SPOT_IN_NOTES = 'Your notes hold coordinates or a map link, which everyone can read.';
+
+export const askToPublish = ({ kind, coarsePublic }: Post) =>
   ask({
     icon: GlobeIcon,
     title: `Make this ${kind} public?`,
@@ -10,15 +20,10 @@ export const askToPublish = ({ kind, coarsePublic }: Pick<Post, 'kind' | 'coarse
     yes: 'Make public',
   });
 
-/** A sighting that nobody has seen yet needs no question. */
-export const askToShowExactSpot = async ({ kind }: Post, isNew = false) =>
-  (isNew && kind === 'sighting') ||
+export const askToShowExactNest = () =>
   ask({
-    title: `Show this ${kind}’s exact spot?`,
-    text:
-      kind === 'nest'
-        ? 'Anyone who can see the post could walk right up to it. Nests that people can find get trampled, robbed or abandoned.'
-        : 'Anyone who can see the post will know just where the bird was. That can’t be taken back.',
+    title: 'Show everyone this nest’s exact spot?',
+    text: 'Anyone could walk right up to it. Nests that strangers can find get trampled, robbed or abandoned.',
     yes: 'Show exact spot',
     no: 'Keep it approximate',
     destructive: true,

@@ -1,0 +1,95 @@
+import { LIMITS, type Post } from '@nestwick/contract';
+import { useRef, useState } from 'react';
+import { Keyboard, type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { BinIcon } from '@/assets/icon/common/BinIcon';
+import { Button } from '@/components/common/Button';
+import { Header } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { TextField } from '@/components/common/TextField';
+import { SpotInNotesNotice } from '@/components/post/SpotInNotesNotice';
+import { usePostEditor } from '@/hooks/usePostEditor';
+import { goBack } from '@/lib/navigation';
+import { discardDraftAfterAsking } from '@/lib/posts/ownerActions';
+import { namesIn, type PostEdit } from '@/lib/posts/postEdit';
+import type { Refusal } from '@/stores/drafts';
+import { KindChoice } from './KindChoice';
+import { LocationField } from './LocationField';
+import { MediaField } from './MediaField';
+import { SharingField } from './SharingField';
+import { SpeciesField } from './SpeciesField';
+import { TimeField } from './TimeField';
+
+interface Props {
+  found: Post;
+  edit: PostEdit;
+  refusal?: Refusal;
+}
+
+export function EditorForm({ found, edit, refusal }: Props) {
+  const { post, changes, sensitive, problems, change, save } = usePostEditor(found, edit);
+  const [isNew] = useState(edit.onServer !== 'yes');
+  const scroller = useRef<ScrollView>(null);
+  const [tops] = useState(() => new Map<string, number>());
+  const noteTop = (field: string) => (event: LayoutChangeEvent) =>
+    tops.set(field, event.nativeEvent.layout.y);
+
+  async function saveOrShowProblem() {
+    Keyboard.dismiss();
+    const atFault = await save();
+    if (atFault.length > 0)
+      scroller.current?.scrollTo({ y: Math.min(...atFault.map((field) => tops.get(field) ?? 0)) });
+  }
+
+  async function discard() {
+    if (await discardDraftAfterAsking(post.id)) goBack();
+  }
+
+  const discardButton = namesIn(changes).length > 0 && (
+    <IconButton icon={BinIcon} label="Discard draft" color="muted" onPress={discard} />
+  );
+  const footer = (
+    <>
+      <SpotInNotesNotice post={post} onChange={change} />
+      <Button label="Save" onPress={saveOrShowProblem} />
+    </>
+  );
+
+  return (
+    <Screen
+      background="surface"
+      scrollRef={scroller}
+      header={<Header title={`${isNew ? 'New' : 'Edit'} ${post.kind}`} action={discardButton} />}
+      footer={footer}
+    >
+      {refusal && <Notice tone="danger" title="Not uploaded" text={refusal.message} />}
+      <KindChoice kind={post.kind} onChange={change} />
+      <MediaField post={post} error={problems.photoKey} onChange={change} />
+      <SpeciesField species={post.species} error={problems.species} onChange={change} />
+      <View onLayout={noteTop('observedAt')}>
+        <TimeField post={post} error={problems.observedAt} onChange={change} />
+      </View>
+      <View onLayout={noteTop('notes')}>
+        <TextField
+          label="Notes"
+          multiline
+          value={post.notes}
+          onChangeText={(notes) => change({ notes })}
+          limit={LIMITS.notes}
+          error={problems.notes}
+          placeholder={NOTE_PROMPTS[post.kind]}
+        />
+      </View>
+      <View onLayout={noteTop('lat')}>
+        <LocationField post={post} error={problems.lat} onChange={change} />
+      </View>
+      <SharingField post={post} sensitive={sensitive} onChange={change} />
+    </Screen>
+  );
+}
+
+const NOTE_PROMPTS = {
+  nest: 'Eggs or young, height, what it’s built in',
+  sighting: 'How many, what they were doing, field marks',
+};
