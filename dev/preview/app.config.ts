@@ -1,7 +1,8 @@
-import app from '../../mobile/app.json';
+import 'tsx/cjs';
+import { appConfig } from '../appConfig';
 
 export default {
-  ...app.expo,
+  ...appConfig,
   platforms: ['web'],
   web: { output: 'single', favicon: '../../mobile/assets/brand/favicon.png' },
 };

@@ -1,7 +1,7 @@
 import type { PositionSource } from '@/services/device/types';
 import { DEMO_POSITION } from '../demo/accounts';
 
-const PATIENCE_MS = 4000;
+const PATIENCE_MS = 2000;
 
 export const browserPosition: PositionSource = {
   // With no time allowed, this ends as soon as the permission is settled.

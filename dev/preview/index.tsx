@@ -2,15 +2,14 @@ import '@expo/metro-runtime';
 import './page.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
-import { openStoreSubscriptions } from '@/services/device/storePage';
 import { toast } from '@/lib/toast';
 import type { Services } from '@/services/services';
-import { AccountChooser } from '../standIns/AccountChooser';
-import { standInSignIn } from '../standIns/standInSignIn';
+import { outsideParties } from '../standIns/outsideParties';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserPosition } from './browserPosition';
 import { browserTokenStore } from './browserTokenStore';
 import { PreviewMapView } from './map/PreviewMapView';
+import { PickerSheet } from './media/PickerSheet';
 import { openPreviewFiles, previewFiles } from './media/previewFiles';
 import { previewMediaPicker } from './media/previewMediaPicker';
 
@@ -18,10 +17,11 @@ const apiUrl =
   document.querySelector<HTMLMetaElement>('meta[name=api-url]')?.content ??
   String(process.env.EXPO_PUBLIC_API_URL);
 
+const standIns = outsideParties(apiUrl, 'Apple');
+
 const services: Services = {
-  apiUrl,
+  ...standIns.services,
   map: { View: PreviewMapView, hasSatellite: false },
-  signIn: standInSignIn(apiUrl, 'Apple'),
   tokenStore: browserTokenStore,
   files: previewFiles,
   // localStorage holds 5 million characters in all.
@@ -29,9 +29,6 @@ const services: Services = {
   mediaPicker: previewMediaPicker,
   position: browserPosition,
   DateTimeInput: BrowserDateTimeInput,
-  push: { requestToken: async () => null },
-  billing: null,
-  openStoreSubscriptions,
   openSystemSettings: async () => toast('In a browser, permissions are beside the address bar.'),
 };
 
@@ -39,7 +36,8 @@ function Preview() {
   return (
     <>
       <App services={services} />
-      <AccountChooser />
+      <PickerSheet />
+      <standIns.Sheets />
     </>
   );
 }
