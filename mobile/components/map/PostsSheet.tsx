@@ -1,6 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import type { Bounds, Locality, MapFilter } from '@nestwick/contract';
-import { STATE_NAMES } from '@nestwick/contract/places';
+import type { Bounds, MapFilter } from '@nestwick/contract';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ChevronIcon } from '@/assets/icon/common/ChevronIcon';
@@ -10,8 +9,8 @@ import { SheetBackground } from '@/components/common/SheetBackground';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useLocality } from '@/hooks/useLocality';
-import { formatCount, formatLocality } from '@/lib/format';
+import { useViewName } from '@/hooks/useViewName';
+import { formatCount } from '@/lib/format';
 import type { Camera } from '@/services/device/mapView';
 import { colors, motion, scaledStyles, space } from '@/theme';
 import { PostsInList } from './PostsInList';
@@ -37,12 +36,6 @@ export const SHEET_PEEK = 60;
 const SNAP_POINTS = [SHEET_PEEK, '78%'];
 const TIMING = { duration: motion.sheet };
 
-/** A town names a view of a town's size, and a state one of a state's. */
-function nameOfView(locality: Locality, zoom: number) {
-  if (zoom >= 9 && locality.city) return formatLocality(locality);
-  return (zoom >= 5.5 && STATE_NAMES[locality.state ?? '']) || 'In view';
-}
-
 function summarize({ count, isRough }: Listing, isKnown: boolean) {
   if (count === 0) return isKnown ? 'No posts' : '';
   return (isRough ? 'About ' : '') + formatCount(count, 'post');
@@ -59,7 +52,7 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
     if (stack) sheet.current?.expand();
   }, [stack]);
 
-  const place = nameOfView(useLocality(camera.center), camera.zoom);
+  const place = useViewName(camera);
   const listing = stack ?? inView;
   const title = stack ? 'At this spot' : place;
   const summary = summarize(listing, isKnown);
