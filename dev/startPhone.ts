@@ -4,7 +4,7 @@ import { optionsFromEnvironment } from './server/options';
 import { exitOnSetupProblem, SetupProblem } from './server/setupProblem';
 
 async function localNetworkAddress() {
-  const { address, internal } = await lanNetwork({ noDhcp: true });
+  const { address, internal } = await lanNetwork({ noProbe: true, noDhcp: true });
   if (!internal) return address;
   throw new SetupProblem(
     "This machine is on no network. Join the phone's, or set API_HOST to an address it can reach.",

@@ -32,7 +32,6 @@ export async function launch({ project, host, expoFlags, expoEnvironment, stdio 
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_API_URL: `http://${host}:${apiPort}`,
       ...expoEnvironment,
     },
