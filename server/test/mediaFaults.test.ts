@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { beforeAll, expect, test, vi } from 'vitest';
 import * as scratch from '../src/media/scratch';
-import { MOST_WAITING } from '../src/media/workers';
+import { inLine, MOST_WAITING } from '../src/media/workers';
 import { ok, refusal, startTestServer, useTestServer } from './support';
 import { makePhoto, upload } from './support/media';
 import { storedFiles } from './support/mediaChecks';
@@ -71,17 +71,16 @@ test('clean-up removes the empty file of a server killed as an upload began', as
   expect(await readdir(incoming)).toEqual([]);
 });
 
-test('past the waiting line’s length uploads are told to come back, and then get in', async () => {
-  const photo = await makePhoto(1200, 900);
-  const replies = await Promise.all(
-    Array.from({ length: MOST_WAITING * 3 }, () => upload(watcher, photo)),
-  );
-  const turnedAway = replies.filter(({ status }) => status !== 201);
+test('while the waiting line is full an upload is told to come back, and then gets in', async () => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const line = Array.from({ length: MOST_WAITING }, () => inLine(() => held));
+  expect(await upload(watcher, await makePhoto())).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': '10' },
+  });
 
-  expect(turnedAway.length).toBeGreaterThan(0);
-  expect(replies.length - turnedAway.length).toBeGreaterThanOrEqual(MOST_WAITING);
-  for (const reply of turnedAway) {
-    expect(reply).toMatchObject({ status: 429, headers: { 'retry-after': '10' } });
-  }
-  await ok(upload(watcher, photo));
+  release();
+  await Promise.all(line);
+  await ok(upload(watcher, await makePhoto()));
 });

@@ -1,5 +1,4 @@
-import type { FileHandle } from 'node:fs/promises';
-import { writeFile } from 'node:fs/promises';
+import { type FileHandle, writeFile } from 'node:fs/promises';
 import { callbackify } from 'node:util';
 import { LIMITS } from '@nestwick/contract';
 import type { Request, Response } from 'express';
@@ -43,6 +42,7 @@ export async function withUploadedFiles<Result>(
   try {
     const readForm = multer({ storage, limits: FORM_LIMITS }).fields(FILE_FIELDS);
     const failure = await new Promise<unknown>((done) => readForm(request, response, done));
+    // Only a failed system call is our fault. A form that breaks off is the sender's.
     for (const outcome of await Promise.allSettled(writes)) {
       if (outcome.status === 'rejected' && 'syscall' in outcome.reason) throw outcome.reason;
     }

@@ -12,28 +12,27 @@ import { storeUpload } from './store';
 import { secondsLeftOn } from './urls';
 import { refuseIfBusy } from './workers';
 
+/** An error that crossed from a worker thread keeps its message, but not its code. */
+function explainFullDisk(error: unknown): never {
+  if (error instanceof Error && /^(ENOSPC|EDQUOT)/.test(error.message)) refuse('storageFull');
+  throw error;
+}
+
 export function mediaRoutes(context: Context): Route[] {
   const { directory } = context.media;
-
-  // An error that crossed from a worker thread keeps its message, but not its code.
-  function explainFullDisk(error: unknown): never {
-    if (!(error instanceof Error && /^(ENOSPC|EDQUOT)/.test(error.message))) throw error;
-    context.log.error('The media directory is full.');
-    refuse('storageFull');
-  }
 
   return [
     route(endpoints.uploadMedia, async ({ viewer, request, response }) => {
       // The route is open before onboarding, for the profile photo.
       if (viewer.status === 'suspended') refuse('suspended');
-      refuseIfBusy(context.media);
+      refuseIfBusy();
 
       return withUploadedFiles(directory, request, response, async (received) => {
         const poster = received.poster && (await inspect(received.poster, 'poster'));
         const file = await inspect(received.file ?? refuse('noFile'), 'file');
         const { trimStart } = parseOrRefuse(uploadFieldsSchema, request.body);
         if (file.format === 'movie' && !viewer.isPremium) refuse('premiumForVideo');
-        refuseIfBusy(context.media);
+        refuseIfBusy();
         return storeUpload(context, viewer.id, { file, poster, trimStart });
       }).catch(explainFullDisk);
     }),

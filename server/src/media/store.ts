@@ -1,21 +1,17 @@
 import { open } from 'node:fs/promises';
 import type { Upload } from '@nestwick/contract';
+import { refuse } from '../http/refusal';
 import type { Parts } from '../parts';
 import type { Originals } from './convert/task';
 import { removeVariants } from './files';
-import { refuse } from '../http/refusal';
 import { inspect } from './inspect';
 import { deleteMedia, insertMedia, setSeconds } from './queries';
-import { convertInWorker } from './workers';
+import { convertInWorker, inLine } from './workers';
 
 type Storage = Pick<Parts, 'pool' | 'media' | 'now'>;
 
 /** The row comes before its files and goes after them, so clean-up can find every file. */
-export async function storeUpload(
-  storage: Storage,
-  ownerId: string,
-  originals: Originals,
-): Promise<Upload> {
+async function store(storage: Storage, ownerId: string, originals: Originals): Promise<Upload> {
   const kind = originals.file.format === 'movie' ? 'video' : 'photo';
   const hasPicture = kind === 'photo' || originals.poster !== undefined;
   const key =
@@ -30,6 +26,8 @@ export async function storeUpload(
     throw error;
   }
 }
+
+export const storeUpload: typeof store = (...upload) => inLine(() => store(...upload));
 
 export async function discardMedia({ pool, media }: Storage, key: string) {
   await removeVariants(media.directory, key);

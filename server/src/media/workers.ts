@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 // sharp asks that the main thread load it too, or its libraries unload when a worker ends.
 import 'sharp';
@@ -6,28 +5,43 @@ import { refuse } from '../http/refusal';
 import type { Outcome, Task } from './convert/task';
 import type { MediaSettings } from './settings';
 
-/** The largest HEIC takes a thread over half a gigabyte. A small machine keeps a core for the map. */
-const MOST_THREADS = availableParallelism() > 2 ? 2 : 1;
 export const MOST_WAITING = 64;
-/** Only a thread that ends gives its WebAssembly memory back. */
-const IDLE_MS = 15_000;
+/** The largest files take seconds. This keeps a malformed one from holding up the line. */
+const DEADLINE_MS = 90_000;
 
-const pools = new Map<string, Piscina<Task, Outcome>>();
+const pool = new Piscina<Task, Outcome>({
+  minThreads: 0,
+  // The largest HEIC takes 750 MB to decode, so two at once would pass the server's 1.5 GB.
+  maxThreads: 1,
+  // Only a thread that ends gives its WebAssembly memory back.
+  idleTimeout: 15_000,
+  resourceLimits: { maxOldGenerationSizeMb: 512 },
+});
 
-function poolFor({ workerFile: { href } }: MediaSettings) {
-  const pool =
-    pools.get(href) ??
-    new Piscina({ filename: href, minThreads: 0, maxThreads: MOST_THREADS, idleTimeout: IDLE_MS });
-  pools.set(href, pool);
-  return pool;
+// Tasks wait here and not in the pool, so that waiting doesn't count towards the deadline.
+let line: Promise<unknown> = Promise.resolve();
+let waiting = 0;
+
+export function refuseIfBusy() {
+  if (waiting >= MOST_WAITING) refuse('uploadsBusy', { retryAfterSeconds: 10 });
 }
 
-export function refuseIfBusy(settings: MediaSettings) {
-  if (poolFor(settings).queueSize >= MOST_WAITING) refuse('uploadsBusy', { retryAfterSeconds: 10 });
+/** Runs `work` once everything that came before it has settled. */
+export function inLine<Result>(work: () => Promise<Result>) {
+  waiting++;
+  const done = line.then(work).finally(() => waiting--);
+  line = Promise.allSettled([done]);
+  return done;
 }
 
 /** Resolves once the served files are on disk, with a clip's length. */
-export async function convertInWorker(settings: MediaSettings, task: Omit<Task, 'directory'>) {
-  const outcome = await poolFor(settings).run({ ...task, directory: settings.directory });
+export async function convertInWorker(
+  { directory, workerFile }: MediaSettings,
+  task: Omit<Task, 'directory'>,
+) {
+  const signal = AbortSignal.timeout(DEADLINE_MS);
+  const outcome = await pool
+    .run({ ...task, directory }, { filename: workerFile.href, signal })
+    .catch((error: unknown) => (signal.aborted ? refuse('damagedFile') : Promise.reject(error)));
   return 'refusal' in outcome ? refuse(outcome.refusal, outcome.particulars) : outcome.seconds;
 }

@@ -58,6 +58,7 @@ export async function convertClip(bytes: Buffer, trimStart: number) {
   const { input, picture, tracks, seconds: stored } = await openClip(bytes);
   await checkIndex(tracks, bytes.length);
   const seconds = Math.min(shown, stored);
+  if (!(seconds > 0)) throw new Unusable('damagedFile');
   if (trimStart >= seconds) throw new Unusable('trimPastEnd', { field: 'trimStart' });
 
   const output = new Output({

@@ -37,15 +37,18 @@ async function decodeUpright(heic: Buffer) {
   }
 }
 
+/** In place. sharp resizes four channels three times as slowly, and drops one only by copying. */
+function withoutAlpha(rgba: Uint8ClampedArray) {
+  const view = new DataView(rgba.buffer, rgba.byteOffset, rgba.length);
+  const pixels = rgba.length / 4;
+  for (let pixel = 0; pixel < pixels; pixel++) view.setUint32(pixel * 3, view.getUint32(pixel * 4));
+  return rgba.subarray(0, pixels * 3);
+}
+
 /** An all but lossless JPEG at the served size, still in the camera's colour space. */
 export async function heicToJpeg(heic: Buffer, profile: Buffer | undefined) {
   const { data, width, height } = await decodeUpright(heic);
-  // Alpha is dropped in a pass of its own, since resizing with it takes three times as long.
-  const opaque = await sharp(data, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-  const jpeg = await sharp(opaque, { raw: { width, height, channels: 3 } })
+  const jpeg = await sharp(withoutAlpha(data), { raw: { width, height, channels: 3 } })
     .resize(within(SERVED_PHOTO_EDGE))
     .jpeg({ quality: 98, optimiseCoding: false })
     .toBuffer();

@@ -18,7 +18,7 @@ export async function convertPhoto(bytes: Buffer, format: MediaFormat) {
   // Some cameras write JPEGs that draw warnings and are whole.
   const photo = await sharp(jpeg, { autoOrient: true, failOn: 'error' })
     .resize(within(SERVED_PHOTO_EDGE))
-    .jpeg({ quality: 84 })
+    .jpeg({ quality: 84, optimiseCoding: false })
     .toBuffer();
   const thumb = await sharp(photo).resize(within(THUMB_EDGE)).jpeg({ quality: 78 }).toBuffer();
   return { photo, thumb };
