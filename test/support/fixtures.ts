@@ -19,7 +19,7 @@ export const test = base.extend({
   /** The real server, on a database of this test's own. */
   async server({ seed, parts }, provide) {
     const scratch = await createScratch();
-    const options = { ...scratch, seed, parts: { log: pino({ level: 'error' }), ...parts } };
+    const options = { ...scratch, seed, parts: { log: pino({ level: 'silent' }), ...parts } };
     let running = await startDevServer(options);
     const server = {
       ...running,
@@ -47,42 +47,50 @@ export const test = base.extend({
     const contexts = [];
     const complaints = [];
 
-    await provide(async (watcher?, { path = '/', at = ZILKER_PARK, ...options } = {}) => {
-      const session = watcher && {
-        version: 1,
-        current: { token: watcher.token, accountId: watcher.id },
-        toEnd: [],
-      };
-      const context = await browser.newContext({
-        baseURL: site.url,
-        reducedMotion: 'reduce',
-        ...(at && {
-          permissions: ['geolocation'],
-          geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 9 },
-        }),
-        storageState: {
-          cookies: [],
-          origins: session
-            ? [
-                {
-                  origin: site.url,
-                  localStorage: [{ name: 'session', value: JSON.stringify(session) }],
-                },
-              ]
-            : [],
-        },
-        ...options,
-      });
-      contexts.push(context);
-      context.on('weberror', (failure) => complaints.push(failure.error().stack));
-      context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && !NOT_THE_APP.test(message.text()))
-          complaints.push(message.text());
-      });
-      const page = await context.newPage();
-      await page.goto(path);
-      return page;
-    });
+    await provide(
+      async (
+        watcher?,
+        { path = '/', at = ZILKER_PARK, expectedErrors = NOT_THE_APP, ...options } = {},
+      ) => {
+        const session = watcher && {
+          version: 1,
+          current: { token: watcher.token, accountId: watcher.id },
+          toEnd: [],
+        };
+        const context = await browser.newContext({
+          baseURL: site.url,
+          reducedMotion: 'reduce',
+          ...(at && {
+            permissions: ['geolocation'],
+            geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 9 },
+          }),
+          storageState: {
+            cookies: [],
+            origins: session
+              ? [
+                  {
+                    origin: site.url,
+                    localStorage: [{ name: 'session', value: JSON.stringify(session) }],
+                  },
+                ]
+              : [],
+          },
+          ...options,
+        });
+        contexts.push(context);
+        context.on('weberror', (failure) => complaints.push(failure.error().stack));
+        context.on('console', (message) => {
+          if (
+            ['error', 'warning'].includes(message.type()) &&
+            ![NOT_THE_APP, expectedErrors].some((known) => known.test(message.text()))
+          )
+            complaints.push(message.text());
+        });
+        const page = await context.newPage();
+        await page.goto(path);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     site.close();
