@@ -5,7 +5,6 @@ import { LikeIcon } from '@/assets/icon/post/LikeIcon';
 import { SpeechIcon } from '@/assets/icon/post/SpeechIcon';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
-import { useIsSuspended } from '@/hooks/useIsSuspended';
 import { formatCount } from '@/lib/format';
 import { toggleLike } from '@/lib/social/likes';
 import { colors, radius, scaledStyles } from '@/theme';
@@ -18,8 +17,6 @@ interface Props {
 export function LikeCommentBar({ post }: Props) {
   const styles = useStyles();
   const [reading, setReading] = useState(false);
-  if (useIsSuspended()) return null;
-
   const heart = post.likedByMe ? colors.heart : undefined;
   const likes = formatCount(post.likeCount, 'like');
   return (

@@ -7,7 +7,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { PhotoViewer } from '@/components/media/PhotoViewer';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
-import { mediaUri } from '@/lib/mediaUri';
+import { mediaUri, pictureSource } from '@/lib/mediaUri';
 import { colors, radius, scaledStyles } from '@/theme';
 
 interface Props {
@@ -34,7 +34,7 @@ export function CasePreview({
         </View>
         {!!thumbUrl && (
           <Tappable aria-label="Enlarge the photo" onPress={() => setEnlarged(true)}>
-            <Image alt="" source={mediaUri(thumbUrl)} style={styles.thumbnail} />
+            <Image alt="" source={pictureSource(thumbUrl)} style={styles.thumbnail} />
           </Tappable>
         )}
       </View>

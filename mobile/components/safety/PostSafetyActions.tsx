@@ -8,7 +8,6 @@ import { TaskButton } from '@/components/common/TaskButton';
 import { refetchPosts } from '@/lib/cache/postCache';
 import { goBack } from '@/lib/navigation';
 import { muteWatcher } from '@/lib/social/mutes';
-import { useMe } from '@/stores/session';
 import { ReportSheet } from './ReportSheet';
 
 interface Props {
@@ -17,7 +16,6 @@ interface Props {
 
 export function PostSafetyActions({ post }: Props) {
   const [reporting, setReporting] = useState(false);
-  if (useMe().id === post.ownerId) return null;
 
   // This report may be the one that hides the post, so the screen doesn't stay to find it gone.
   function leave() {

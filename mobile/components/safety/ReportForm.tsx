@@ -57,7 +57,7 @@ export function ReportForm({ target: { targetType, targetId }, onSent }: Props) 
         <Notice tone="danger" text={form.failure} />
       ) : (
         <Text variant="secondary" color="muted" centered>
-          A moderator reviews it. Its author isn’t told who reported it.
+          Only moderators see your report.
         </Text>
       )}
       <Button label="Send report" busy={form.busy} onPress={form.submit} />

@@ -51,7 +51,9 @@ const SOURCES: OutsideLink[] = [
 export function CreditsScreen() {
   return (
     <Screen background="surface" header={<Header title="Credits" />}>
-      <Text color="muted">Nestwick is built on work that these people share.</Text>
+      <Text color="muted">
+        Nestwick’s places, bird names and type come from work that others share.
+      </Text>
       <LinkRows links={SOURCES} />
     </Screen>
   );

@@ -14,7 +14,7 @@ export function PushSetting() {
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
-        <ChimeIcon />
+        <ChimeIcon color={colors.amberInk} />
         <View style={styles.fill}>
           <SwitchRow
             label="Push notifications"

@@ -23,16 +23,16 @@ import { PROFILE_QUERY } from '@/lib/session/profile';
 import { signOut } from '@/lib/session/signOut';
 import { toastError } from '@/lib/toast';
 import { useMe } from '@/stores/session';
-import { colors, scaledStyles, space } from '@/theme';
+import { scaledStyles, space } from '@/theme';
 import { OwnProfileLink } from './OwnProfileLink';
 import { PushSetting } from './PushSetting';
+import { GREY_PILL, SettingsLink } from './SettingsLink';
 
 export function SettingsScreen() {
   const styles = useStyles();
   const { status, role } = useMe();
   const plan = usePlanSummary();
   useRefetchOnFocus(PROFILE_QUERY.queryKey);
-  const opens = (path: string) => ({ onPress: () => router.navigate(path), style: styles.row });
 
   return (
     <Screen background="surface" header={<Header title="Settings" onBack={null} />}>
@@ -40,26 +40,26 @@ export function SettingsScreen() {
       <SuspendedNotice />
       {status === 'active' && (
         <View style={styles.group}>
-          <Row icon={StarIcon} title="Subscription" detail={plan} {...opens('/subscription')} />
-          <Row icon={PencilIcon} title="Edit profile" {...opens('/profile/edit')} />
+          <SettingsLink icon={StarIcon} title="Subscription" detail={plan} to="/subscription" />
+          <SettingsLink icon={PencilIcon} title="Edit profile" to="/profile/edit" />
           <PushSetting />
-          <Row icon={SilenceIcon} title="Muted accounts" {...opens('/muted')} />
+          <SettingsLink icon={SilenceIcon} title="Muted accounts" to="/muted" />
           {role === 'moderator' && (
-            <Row icon={ShieldIcon} title="Moderation" {...opens('/moderation')} />
+            <SettingsLink icon={ShieldIcon} title="Moderation" to="/moderation" />
           )}
         </View>
       )}
       <View style={styles.group}>
-        <Row
+        <SettingsLink
           icon={BookIcon}
           title="Responsible birding"
           detail="Guide and legal references"
-          {...opens('/guide')}
+          to="/guide"
         />
-        <Row icon={EnvelopeIcon} title="Support" {...opens('/support')} />
-        <Row icon={PageIcon} title="Terms of Use" {...opens('/terms')} />
-        <Row icon={EyeIcon} title="Privacy Policy" {...opens('/privacy')} />
-        <Row icon={AboutIcon} title="Credits" {...opens('/credits')} />
+        <SettingsLink icon={EnvelopeIcon} title="Support" to="/support" />
+        <SettingsLink icon={PageIcon} title="Terms of Use" to="/terms" />
+        <SettingsLink icon={EyeIcon} title="Privacy Policy" to="/privacy" />
+        <SettingsLink icon={AboutIcon} title="Credits" to="/credits" />
       </View>
       <View style={styles.group}>
         <Row
@@ -67,9 +67,15 @@ export function SettingsScreen() {
           title="Sign out"
           trailing={null}
           onPress={() => signOut().catch(toastError)}
-          style={styles.row}
+          style={GREY_PILL}
         />
-        <Row icon={BinIcon} title="Delete account" color="danger" {...opens('/delete-account')} />
+        <Row
+          icon={BinIcon}
+          title="Delete account"
+          color="danger"
+          onPress={() => router.navigate('/delete-account')}
+          style={GREY_PILL}
+        />
       </View>
       <Text variant="caption" color="muted" centered>
         Nestwick {Constants.expoConfig?.version}
@@ -80,5 +86,4 @@ export function SettingsScreen() {
 
 const useStyles = scaledStyles(({ size }) => ({
   group: { gap: size(space.listGap) },
-  row: { backgroundColor: colors.canvas },
 }));

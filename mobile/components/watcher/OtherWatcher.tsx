@@ -1,7 +1,7 @@
-import { Header } from '@/components/common/Header';
 import { BondBadge } from '@/components/bonds/BondBadge';
 import { RequestButtons } from '@/components/bonds/RequestButtons';
 import { WHAT_A_BOND_SHARES } from '@/components/bonds/wording';
+import { Header } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { NotLoaded } from '@/components/common/NotLoaded';
 import { Placeholder } from '@/components/common/Placeholder';
@@ -42,6 +42,13 @@ export function OtherWatcher({ id }: Props) {
   const showsPosts = isBonded && !watcher.mutedByMe;
   const card = (
     <ProfileCard profile={watcher} badge={<BondBadge status={watcher.bondStatus} />}>
+      {watcher.bondStatus === 'pending' && (
+        <Text variant="bodyStrong" centered>
+          {watcher.awaitsMyAnswer
+            ? 'They would like to bond with you.'
+            : 'Your request is waiting for their answer.'}
+        </Text>
+      )}
       <RequestButtons watcher={watcher} />
       {!isBonded && (
         <Text variant="secondary" color="muted" centered>
