@@ -1,4 +1,6 @@
-import { expect } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from '@playwright/test';
 import { button } from './page';
 
 /** In the open stand-in picker. `file` is a path, or `{name, mimeType, buffer}`. */
@@ -30,4 +32,19 @@ export async function chooseSampleClip(page) {
 export async function addSampleClip(page) {
   await button(page, 'Add video').click();
   await chooseSampleClip(page);
+}
+
+export const asFile = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+
+/** Waits until the last picture in `scope` has drawn at this size. */
+export async function expectPicture(scope, width, height) {
+  await expect(scope.locator('img').last()).toHaveJSProperty('naturalWidth', width);
+  await expect(scope.locator('img').last()).toHaveJSProperty('naturalHeight', height);
+}
+
+/** The path of a file from a real camera. It skips the test where those are absent. */
+export function cameraFile(name) {
+  const path = join(import.meta.dirname, '../../../shared/media', name);
+  test.skip(!existsSync(path), 'Needs the camera files in ../shared/media.');
+  return path;
 }

@@ -1,10 +1,10 @@
+import { useEventListener } from 'expo';
 import { VideoView } from 'expo-video';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import type { ClipPlayer } from '@/hooks/useClipPlayer';
 import { colors, space } from '@/theme';
-import { useEventListener } from 'expo';
 
 interface Props {
   clip: ClipPlayer;

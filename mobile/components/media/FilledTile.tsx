@@ -5,6 +5,7 @@ import { ClipIcon } from '@/assets/icon/post/ClipIcon';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { formatSeconds } from '@/lib/media/formatSeconds';
+import { pictureSource } from '@/lib/mediaUri';
 import { colors, radius, TOUCH_TARGET } from '@/theme';
 import { useTile } from './tile';
 
@@ -25,7 +26,7 @@ export function FilledTile({ noun, uri, seconds, onReplace, onRemove }: Props) {
         onPress={() => onReplace()}
         style={[tile, styles.picture]}
       >
-        {!!uri && <Image alt="" source={uri} style={StyleSheet.absoluteFill} />}
+        {!!uri && <Image alt="" source={pictureSource(uri)} style={StyleSheet.absoluteFill} />}
         {!!seconds && (
           <View style={styles.length}>
             <ClipIcon size={14} color={colors.surface} />

@@ -8,6 +8,7 @@ import { CloseIcon } from '@/assets/icon/common/CloseIcon';
 import { IconButton } from '@/components/common/IconButton';
 import { Overlay } from '@/components/common/Overlay';
 import { Text } from '@/components/common/Text';
+import { pictureSource } from '@/lib/mediaUri';
 import { colors, space } from '@/theme';
 
 interface Props {
@@ -28,7 +29,7 @@ export function PhotoViewer({ uri, onClose }: Props) {
         <ResumableZoom extendGestures maxScale={MOST_ZOOM}>
           <Image
             alt="The post’s photo"
-            source={uri}
+            source={pictureSource(uri)}
             contentFit="contain"
             allowDownscaling={false}
             draggable={false}

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
 import { ClipView } from './ClipView';
@@ -9,19 +8,14 @@ interface Props {
   onFailure: () => void;
 }
 
-/** Starts once the clip has loaded, and falls silent when another screen covers it. */
+/** Starts once the clip has loaded. */
 export function Playback({ uri, trimStart, onFailure }: Props) {
   const clip = useClipPlayer(uri, trimStart);
   const { player, hasLoaded, hasFailed } = clip;
-  const isFocused = useIsFocused();
 
   useEffect(() => {
     if (hasLoaded) player.play();
   }, [player, hasLoaded]);
-
-  useEffect(() => {
-    if (hasLoaded && !isFocused) player.pause();
-  }, [player, hasLoaded, isFocused]);
 
   useEffect(() => {
     if (hasFailed) onFailure();

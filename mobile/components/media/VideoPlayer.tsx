@@ -1,9 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayIcon } from '@/assets/icon/media/PlayIcon';
 import { Tappable } from '@/components/common/Tappable';
+import { pictureSource } from '@/lib/mediaUri';
 import { toastError } from '@/lib/toast';
 import { colors, radius, shadows } from '@/theme';
 import { Playback } from './Playback';
@@ -21,23 +23,29 @@ const TALLEST = 4 / 5;
 /** Fetches nothing but the poster until it is asked to play. */
 export function VideoPlayer({ uri, posterUri, trimStart }: Props) {
   const [aspectRatio, setAspectRatio] = useState(WIDEST);
-  const [playingUri, setPlayingUri] = useState<string>();
+  // As it was when play was pressed, so that the end of its upload doesn't interrupt it.
+  const [playing, setPlaying] = useState<Omit<Props, 'posterUri'>>();
+  useFocusEffect(useCallback(() => () => setPlaying(undefined), []));
 
   function giveUp() {
-    setPlayingUri(undefined);
+    setPlaying(undefined);
     toastError('Couldn’t play this clip. Check your connection and try again.');
   }
 
   return (
     <View style={[styles.frame, { aspectRatio }]}>
-      {playingUri === uri ? (
-        <Playback uri={uri} trimStart={trimStart} onFailure={giveUp} />
+      {playing ? (
+        <Playback {...playing} onFailure={giveUp} />
       ) : (
-        <Tappable aria-label="Play video" onPress={() => setPlayingUri(uri)} style={styles.poster}>
+        <Tappable
+          aria-label="Play video"
+          onPress={() => setPlaying({ uri, trimStart })}
+          style={styles.poster}
+        >
           {!!posterUri && (
             <Image
               alt=""
-              source={posterUri}
+              source={pictureSource(posterUri)}
               onLoad={({ source }) =>
                 setAspectRatio(clamp(source.width / source.height, TALLEST, WIDEST))
               }
