@@ -80,6 +80,7 @@ describe('typed and pasted positions', () => {
     "https://www.google.com/maps/place/41%C2%B037'48.0%22N+70%C2%B037'12.0%22W/@41.7,-70.5,17z",
     'https://www.google.com/maps/search/?api=1&query=41.63%2C-70.62',
     'https://www.google.com/maps/search/41.63,+-70.62?entry=tts',
+    'https://www.google.com/maps/dir/40.1,-75.1/41.63,-70.62/@41,-73,8z',
     'maps.google.com/?q=41.63,-70.62',
     'https://maps.apple.com/?q=Dropped%20Pin&sll=40,-71&ll=41.63,-70.62',
     'https://maps.apple.com/place?coordinate=41.63%2C-70.62&name=Marked%2',

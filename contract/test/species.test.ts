@@ -45,6 +45,8 @@ describe('suggestions', () => {
     ['robins', 'American Robin'],
     ['cardinal', 'Northern Cardinal'],
     ['card', 'Northern Cardinal'],
+    ['hawk', 'Red-tailed Hawk'],
+    ['seagulls', 'Ring-billed Gull'],
     ['crow', 'American Crow'],
     ['wren', 'Carolina Wren'],
     ['bluejay', 'Blue Jay'],

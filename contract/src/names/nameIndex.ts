@@ -12,8 +12,9 @@ const FIT = {
   startsName: 1.5,
   endsWord: 2,
   endsName: 1,
-  wholeName: 2,
-  otherName: -0.5,
+  partOfOtherName: -2,
+  wholeName: 6.5,
+  wholeOtherName: 6,
   typo: -5,
 };
 const SHORTEST_WITH_TYPO = 4;
@@ -50,11 +51,16 @@ function fitOf({ words, from, isOtherName }: Tail<unknown>, typedLength: number)
   let covered = 0;
   while (covered < typedLength) covered += words[next++]?.length ?? typedLength;
 
-  let fit = (from === 0 ? FIT.startsName : 0) + (isOtherName ? FIT.otherName : 0);
-  if (covered > typedLength) return fit;
-  fit += FIT.endsWord;
-  if (next < words.length) return fit;
-  return fit + FIT.endsName + (from === 0 ? FIT.wholeName : 0);
+  const startsName = from === 0;
+  const endsWord = covered === typedLength;
+  const endsName = endsWord && next === words.length;
+  if (startsName && endsName) return isOtherName ? FIT.wholeOtherName : FIT.wholeName;
+  return (
+    (startsName ? FIT.startsName : 0) +
+    (endsWord ? FIT.endsWord : 0) +
+    (endsName ? FIT.endsName : 0) +
+    (isOtherName ? FIT.partOfOtherName : 0)
+  );
 }
 
 /**

@@ -23,6 +23,7 @@ const POSITIONS = [
   /[?&]mlat=([-\d.]+)&mlon=([-\d.]+)/,
   /[?&](?:q|query|coordinate|daddr|destination)=(?:loc:)?([^&#(]+)/,
   /\/(?:place|search)\/([^/?]+)/,
+  /\/dir\/(?:[^/@]*\/)+([^/@=?]+)\/@/,
   /^geo:(?!0,0\b(?!\.))([^,]+),([^,;?]+)/i,
   /[?&#]ll=([^&#]+)/,
   /[?&](?:sll|center|cp|viewpoint)=([^&#]+)/,
@@ -32,7 +33,7 @@ const POSITIONS = [
 ];
 
 function decoded(link: string): string {
-  const spaced = link.replace(/\+/g, ' ');
+  const spaced = link.replace(/\+/g, ' ').replace(/&amp;/g, '&');
   try {
     return decodeURIComponent(spaced);
   } catch {

@@ -3,7 +3,12 @@ import { foldWords } from '../names/words';
 /** A bird name's folded words, in the checklist's spelling. */
 export const birdWords = (text: string): string[] =>
   foldWords(text.replace(/&/g, ' and ')).map((word) =>
-    word.replace('grey', 'gray').replace('colour', 'color').replace('sulfur', 'sulphur'),
+    word
+      .replace('grey', 'gray')
+      .replace('colour', 'color')
+      .replace('sulfur', 'sulphur')
+      .replace('seagull', 'gull')
+      .replace('hummer', 'hummingbird'),
   );
 
 /** What a text might be the plural, or the young, of. */

@@ -11,8 +11,8 @@ const SHORTEST_SINGULAR = 3;
 // On the scale of the name index's fit.
 const CODE_FIT = 3;
 const SCIENTIFIC_FIT = -2.5;
-const FAMILIAR = 1.75;
-const RECENT = 5;
+const BY_FAMILIARITY = [0, 2.5, 3.6];
+const RECENT = 6;
 const LATER_IN_LIST = -0.0001;
 
 const CODE = /^[A-Z]{4}$/;
@@ -35,7 +35,10 @@ export const speciesIndex = lazy(() => ({
   byName: createNameIndex(allSpecies(), commonNamesOf),
   byScientificName: createNameIndex(allSpecies(), scientificNamesOf),
   weights: new Map(
-    allSpecies().map((bird, at) => [bird, (bird.isFamiliar ? FAMILIAR : 0) + at * LATER_IN_LIST]),
+    allSpecies().map((bird, at) => [
+      bird,
+      (BY_FAMILIARITY[bird.familiarity] ?? 0) + at * LATER_IN_LIST,
+    ]),
   ),
 }));
 

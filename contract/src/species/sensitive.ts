@@ -14,13 +14,15 @@ const LONGEST_NAME_WORDS = 6;
 const keyOf = (name: string) => birdWords(name).join('');
 
 const known = lazy(() => {
-  const sensitive: (SensitiveBird & { keys: string[] })[] = [];
+  const sensitive: (SensitiveBird & { keys: string[]; longKeys: string[] })[] = [];
   const others = new Set<string>();
   for (const { name, scientificName, code, aliases } of allSpecies()) {
-    const withGenusInitial = scientificName.replace(/\B\w+/, '');
-    const keys = [name, scientificName, withGenusInitial, code, ...aliases].map(keyOf);
     const bird = SENSITIVE_BIRDS.find((listed) => listed.name === name);
-    if (bird) sensitive.push({ ...bird, keys: [...keys, ...(bird.nicknames ?? []).map(keyOf)] });
+    const names = [name, scientificName, code, ...aliases, ...(bird?.nicknames ?? [])].map(keyOf);
+    const withGenusInitial = keyOf(scientificName.replace(/\B\w+/, ''));
+    const keys = [...names, withGenusInitial];
+    const longKeys = names.filter(({ length }) => length >= SHORTEST_INEXACT);
+    if (bird) sensitive.push({ ...bird, keys, longKeys });
     else keys.forEach((key) => others.add(key));
   }
   return { sensitive, others };
@@ -30,16 +32,12 @@ const known = lazy(() => {
 function readRun(words: string[]): SensitiveBird[] | null {
   const { sensitive, others } = known();
   const forms = [words.join(''), ...singularsOf(words.join(''))];
-  const matching = (isSame: (form: string, key: string) => boolean) =>
-    sensitive.filter(({ keys }) => keys.some((key) => forms.some((form) => isSame(form, key))));
-
-  const exact = matching((form, key) => form === key);
+  const exact = sensitive.filter(({ keys }) => forms.some((form) => keys.includes(form)));
   if (exact.length > 0 || forms.some((form) => others.has(form))) return exact;
-  const inexact = matching(
-    (form, key) =>
-      key.length >= SHORTEST_INEXACT &&
-      (isSlipFor(form, key) || (words.length === 1 && form.includes(key))),
-  );
+
+  const isMeant = (key: string) =>
+    forms.some((form) => isSlipFor(form, key) || (words.length === 1 && form.includes(key)));
+  const inexact = sensitive.filter(({ longKeys }) => longKeys.some(isMeant));
   return inexact.length > 0 ? inexact : null;
 }
 

@@ -9,7 +9,7 @@ export interface Listed extends Place {
   size: number;
 }
 
-const LEAST_SIZE = { state: 6, park: 5.5, site: 4.5, county: 2.5, town: 2, zip: 2 };
+const LEAST_SIZE = { state: 6, park: 5.5, site: 4.5, town: 2.5, county: 2.4, zip: 0 };
 const WELL_KNOWN_SIZE = 4;
 
 const NICKNAMES = new Map([

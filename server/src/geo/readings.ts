@@ -8,6 +8,7 @@ export interface Reading {
   isStateGuessed?: boolean;
 }
 
+const MOST_WORDS = 12;
 const LONGEST_STATE_WORDS = 4;
 const JOINED_ABBREVIATION = /^(st|ft|mt)(?=[a-z]{3})/;
 const COUNTRY = / (usa?|u s( a)?|united states( of america)?)$/;
@@ -49,20 +50,34 @@ function readState(words: string[]): Omit<Reading, 'name'> | null {
   return likely.length > 0 ? { states: likely, isStateGuessed: true } : null;
 }
 
-/** "port washington" is a town's whole name, or a port in Washington; "st" is Saint, or a start. */
-export function readingsOf(words: string[]): Reading[] {
-  const readings: Reading[] = [{ name: words }];
-  const parted = words.join(' ').replace(JOINED_ABBREVIATION, '$1 ').split(' ');
-  if (parted.length > words.length) readings.push({ name: parted });
+/** "port washington" is a whole name, or a port in Washington. A comma settles which. */
+function splitsOf(words: string[], wordsAfterComma: number): Reading[] {
+  const splits: Reading[] = [{ name: words }];
   for (let count = 1; count <= Math.min(LONGEST_STATE_WORDS, words.length - 1); count++) {
     const state = readState(words.slice(-count));
-    if (state) readings.push({ name: words.slice(0, -count), ...state });
+    if (!state) continue;
+    const split = { name: words.slice(0, -count), ...state };
+    if (count === wordsAfterComma && !state.isStateGuessed) return [split];
+    splits.push(split);
   }
+  return splits;
+}
 
-  return readings.flatMap((reading) => {
-    const finished = spellOut(reading.name);
-    const stillTyping = [...spellOut(reading.name.slice(0, -1)), ...reading.name.slice(-1)];
-    const names = finished.join() === stillTyping.join() ? [finished] : [finished, stillTyping];
-    return names.map((name) => ({ ...reading, name }));
-  });
+/** "st" is Saint, also in "stlouis", or else the start of a name such as Stockton. */
+function spellingsOf(name: string[]): string[][] {
+  const stillTyping = [...spellOut(name.slice(0, -1)), ...name.slice(-1)];
+  const parted = name.join(' ').replace(JOINED_ABBREVIATION, '$1 ').split(' ');
+  const spellings = [spellOut(name), stillTyping, spellOut(parted)].map((words) => words.join(' '));
+  return [...new Set(spellings)].map((spelling) => spelling.split(' '));
+}
+
+const nameWords = (text: string) => searchWords(text).filter((word) => !/^\d+$/.test(word));
+
+export function readingsOf(text: string): Reading[] {
+  const words = nameWords(text);
+  if (words.length > MOST_WORDS) return [];
+  const afterComma = nameWords(text.slice(text.lastIndexOf(',') + 1));
+  return splitsOf(words, afterComma.length).flatMap((split) =>
+    spellingsOf(split.name).map((name) => ({ ...split, name })),
+  );
 }

@@ -5,11 +5,11 @@ import { placesNamed, type Listed } from './placeIndex';
 import { readingsOf, searchWords, type Reading } from './readings';
 
 const MOST_RESULTS = 10;
-const MOST_WORDS = 12;
 
 // Scores are in powers of ten of population: one point makes up for a town a tenth the size.
 const NEARNESS = 3;
 const HALF_NEARNESS_METERS = 60_000;
+const NAMED_STATE = 1;
 const GUESSED_STATE = -4;
 
 const nearnessOf = (place: Listed, near?: Point) =>
@@ -21,9 +21,8 @@ function matchesOf({ name, states, isStateGuessed }: Reading): Match<Listed>[] {
     name,
     ({ kind, state }) => kind !== 'state' && states.includes(state),
   );
-  return isStateGuessed
-    ? matches.map((match) => ({ ...match, fit: match.fit + GUESSED_STATE }))
-    : matches;
+  const stateFit = isStateGuessed ? GUESSED_STATE : NAMED_STATE;
+  return matches.map(({ item, fit, isGuess }) => ({ item, fit: fit + stateFit, isGuess }));
 }
 
 /** A ZIP code or its start, alone or ending an address, with or without its four extra digits. */
@@ -31,9 +30,7 @@ const zipIn = (words: string[]) =>
   /^(\d{3,4})$|(?:^| )(\d{5})(?: ?\d{1,4})?$/.exec(words.join(' '))?.slice(1).join('');
 
 function searchByName(text: string, near?: Point): Place[] {
-  const words = searchWords(text).filter((word) => !/^\d+$/.test(word));
-  if (words.length > MOST_WORDS) return [];
-  const matches = ([] as Match<Listed>[]).concat(...readingsOf(words).map(matchesOf));
+  const matches = ([] as Match<Listed>[]).concat(...readingsOf(text).map(matchesOf));
   return bestMatches(matches, (place) => place.size + nearnessOf(place, near), MOST_RESULTS).map(
     ({ name, state, lat, lng, kind, spanKm }) => ({ name, state, lat, lng, kind, spanKm }),
   );

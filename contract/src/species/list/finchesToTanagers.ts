@@ -23,7 +23,7 @@ Pine Grosbeak|Pinicola enucleator|PIGR
 Gray-crowned Rosy-Finch|Leucosticte tephrocotis|GCRF
 Black Rosy-Finch|Leucosticte atrata|BLRF
 Brown-capped Rosy-Finch|Leucosticte australis|BCRF
-*House Finch|Haemorhous mexicanus|HOFI|Carpodacus mexicanus
+**House Finch|Haemorhous mexicanus|HOFI|Carpodacus mexicanus
 *Purple Finch|Haemorhous purpureus|PUFI
 Cassin's Finch|Haemorhous cassinii|CAFI
 Redpoll|Acanthis flammea|REDP|Common Redpoll|Hoary Redpoll|CORE|HORE
@@ -32,7 +32,7 @@ Cassia Crossbill|Loxia sinesciuris|CACR
 White-winged Crossbill|Loxia leucoptera|WWCR
 European Goldfinch|Carduelis carduelis|EGOL|EUGO
 *Pine Siskin|Spinus pinus|PISI
-*American Goldfinch|Spinus tristis|AGOL|AMGO|Carduelis tristis
+**American Goldfinch|Spinus tristis|AGOL|AMGO|Carduelis tristis
 *Lesser Goldfinch|Spinus psaltria|LEGO
 Lawrence's Goldfinch|Spinus lawrencei|LAGO
 
@@ -61,7 +61,7 @@ Field Sparrow|Spizella pusilla|FISP
 Brewer's Sparrow|Spizella breweri|BRSP
 Fox Sparrow|Passerella iliaca|FOSP
 American Tree Sparrow|Spizelloides arborea|ATSP
-*Dark-eyed Junco|Junco hyemalis|DEJU|Slate-colored Junco|Oregon Junco|Gray-headed Junco
+**Dark-eyed Junco|Junco hyemalis|DEJU|Slate-colored Junco|Oregon Junco|Gray-headed Junco
 Yellow-eyed Junco|Junco phaeonotus|YEJU
 *White-crowned Sparrow|Zonotrichia leucophrys|WCSP
 Golden-crowned Sparrow|Zonotrichia atricapilla|GCSP
@@ -77,7 +77,7 @@ Saltmarsh Sparrow|Ammospiza caudacuta|SALS|Saltmarsh Sharp-tailed Sparrow
 Baird's Sparrow|Centronyx bairdii|BAIS
 Henslow's Sparrow|Centronyx henslowii|HESP
 Savannah Sparrow|Passerculus sandwichensis|SAVS|Ipswich Sparrow
-*Song Sparrow|Melospiza melodia|SOSP
+**Song Sparrow|Melospiza melodia|SOSP
 Lincoln's Sparrow|Melospiza lincolnii|LISP
 Swamp Sparrow|Melospiza georgiana|SWSP
 Canyon Towhee|Melozone fusca|CANT|Brown Towhee
@@ -107,7 +107,7 @@ Spot-breasted Oriole|Icterus pectoralis|SBOR
 Altamira Oriole|Icterus gularis|ALOR
 Audubon's Oriole|Icterus graduacauda|AUOR
 Scott's Oriole|Icterus parisorum|SCOR
-*Red-winged Blackbird|Agelaius phoeniceus|RWBL
+**Red-winged Blackbird|Agelaius phoeniceus|RWBL
 Tricolored Blackbird|Agelaius tricolor|TRBL
 Yellow-shouldered Blackbird|Agelaius xanthomus|YSBL
 Shiny Cowbird|Molothrus bonariensis|SHCO
@@ -151,7 +151,7 @@ Tropical Parula|Setophaga pitiayumi|TRPA
 Magnolia Warbler|Setophaga magnolia|MAWA
 Bay-breasted Warbler|Setophaga castanea|BBWA
 Blackburnian Warbler|Setophaga fusca|BLBW
-*Yellow Warbler|Setophaga petechia|YEWA|Northern Yellow Warbler|Mangrove Yellow Warbler|Dendroica petechia
+**Yellow Warbler|Setophaga petechia|YEWA|Northern Yellow Warbler|Mangrove Yellow Warbler|Dendroica petechia
 Chestnut-sided Warbler|Setophaga pensylvanica|CSWA
 Blackpoll Warbler|Setophaga striata|BLPW
 Black-throated Blue Warbler|Setophaga caerulescens|BTBW
@@ -178,7 +178,7 @@ Hepatic Tanager|Piranga flava|HETA
 *Scarlet Tanager|Piranga olivacea|SCTA
 *Western Tanager|Piranga ludoviciana|WETA
 Flame-colored Tanager|Piranga bidentata|FCTA
-*Northern Cardinal|Cardinalis cardinalis|NOCA
+**Northern Cardinal|Cardinalis cardinalis|NOCA
 Pyrrhuloxia|Cardinalis sinuatus|PYRR
 *Rose-breasted Grosbeak|Pheucticus ludovicianus|RBGR
 *Black-headed Grosbeak|Pheucticus melanocephalus|BHGR

@@ -35,7 +35,7 @@ Gray Flycatcher|Empidonax wrightii|GRFL
 Dusky Flycatcher|Empidonax oberholseri|DUFL
 Western Flycatcher|Empidonax difficilis|WEFL|Pacific-slope Flycatcher|Cordilleran Flycatcher|PSFL|COFL
 Buff-breasted Flycatcher|Empidonax fulvifrons|BBFL
-*Eastern Phoebe|Sayornis phoebe|EAPH
+**Eastern Phoebe|Sayornis phoebe|EAPH
 *Black Phoebe|Sayornis nigricans|BLPH
 *Say's Phoebe|Sayornis saya|SAPH
 Vermilion Flycatcher|Pyrocephalus rubinus|VEFL
@@ -64,7 +64,7 @@ Northern Shrike|Lanius borealis|NSHR
 Canada Jay|Perisoreus canadensis|CAJA|Gray Jay|Whiskey Jack|GRAJ
 Green Jay|Cyanocorax yncas|GRJA
 Pinyon Jay|Gymnorhinus cyanocephalus|PIJA
-*Blue Jay|Cyanocitta cristata|BLJA
+**Blue Jay|Cyanocitta cristata|BLJA
 *Steller's Jay|Cyanocitta stelleri|STJA
 Florida Scrub-Jay|Aphelocoma coerulescens|FLSJ
 Island Scrub-Jay|Aphelocoma insularis|ISSJ
@@ -74,14 +74,14 @@ Mexican Jay|Aphelocoma wollweberi|MEJA|Gray-breasted Jay
 Clark's Nutcracker|Nucifraga columbiana|CLNU
 *Black-billed Magpie|Pica hudsonia|BBMA
 Yellow-billed Magpie|Pica nuttalli|YBMA
-*American Crow|Corvus brachyrhynchos|AMCR|Common Crow|Northwestern Crow
+**American Crow|Corvus brachyrhynchos|AMCR|Common Crow|Northwestern Crow
 Fish Crow|Corvus ossifragus|FICR
 Hawaiian Crow|Corvus hawaiiensis|HCRO|Alala
 Chihuahuan Raven|Corvus cryptoleucus|CHRA|White-necked Raven
 *Common Raven|Corvus corax|CORA
 
 Verdin|Auriparus flaviceps|VERD
-*Black-capped Chickadee|Poecile atricapillus|BCCH
+**Black-capped Chickadee|Poecile atricapillus|BCCH
 *Carolina Chickadee|Poecile carolinensis|CACH
 Mountain Chickadee|Poecile gambeli|MOCH
 Mexican Chickadee|Poecile sclateri|MECH
@@ -90,18 +90,18 @@ Boreal Chickadee|Poecile hudsonicus|BOCH
 Bridled Titmouse|Baeolophus wollweberi|BRTI
 Oak Titmouse|Baeolophus inornatus|OATI|Plain Titmouse
 Juniper Titmouse|Baeolophus ridgwayi|JUTI|Plain Titmouse
-*Tufted Titmouse|Baeolophus bicolor|TUTI
+**Tufted Titmouse|Baeolophus bicolor|TUTI
 Black-crested Titmouse|Baeolophus atricristatus|BCTI
 Eurasian Skylark|Alauda arvensis|EUSK
 *Horned Lark|Eremophila alpestris|HOLA
 
 Bank Swallow|Riparia riparia|BANS
-*Tree Swallow|Tachycineta bicolor|TRES
+**Tree Swallow|Tachycineta bicolor|TRES
 Violet-green Swallow|Tachycineta thalassina|VGSW
 Northern Rough-winged Swallow|Stelgidopteryx serripennis|NRWS
 *Purple Martin|Progne subis|PUMA
 Caribbean Martin|Progne dominicensis|CAMA
-*Barn Swallow|Hirundo rustica|BARS
+**Barn Swallow|Hirundo rustica|BARS
 *Cliff Swallow|Petrochelidon pyrrhonota|CLSW
 Cave Swallow|Petrochelidon fulva|CASW
 
@@ -120,7 +120,7 @@ Red-billed Leiothrix|Leiothrix lutea|RBLE
 Bohemian Waxwing|Bombycilla garrulus|BOWA
 *Cedar Waxwing|Bombycilla cedrorum|CEDW
 Phainopepla|Phainopepla nitens|PHAI
-*White-breasted Nuthatch|Sitta carolinensis|WBNU
+**White-breasted Nuthatch|Sitta carolinensis|WBNU
 *Red-breasted Nuthatch|Sitta canadensis|RBNU
 Pygmy Nuthatch|Sitta pygmaea|PYNU
 Brown-headed Nuthatch|Sitta pusilla|BHNU
@@ -133,8 +133,8 @@ Black-capped Gnatcatcher|Polioptila nigriceps|BCGN
 Rock Wren|Salpinctes obsoletus|ROWR
 Canyon Wren|Catherpes mexicanus|CANW
 Cactus Wren|Campylorhynchus brunneicapillus|CACW
-*Carolina Wren|Thryothorus ludovicianus|CARW
-*Northern House Wren|Troglodytes aedon|NHWR|House Wren|HOWR
+**Carolina Wren|Thryothorus ludovicianus|CARW
+**Northern House Wren|Troglodytes aedon|NHWR|House Wren|HOWR
 *Bewick's Wren|Thryomanes bewickii|BEWR
 Pacific Wren|Troglodytes pacificus|PAWR
 Winter Wren|Troglodytes hiemalis|WIWR
@@ -152,12 +152,12 @@ LeConte's Thrasher|Toxostoma lecontei|LCTH
 Crissal Thrasher|Toxostoma crissale|CRTH
 Sage Thrasher|Oreoscoptes montanus|SATH
 Bahama Mockingbird|Mimus gundlachii|BAMO
-*Northern Mockingbird|Mimus polyglottos|NOMO
-*European Starling|Sturnus vulgaris|EUST
+**Northern Mockingbird|Mimus polyglottos|NOMO
+**European Starling|Sturnus vulgaris|EUST
 Common Myna|Acridotheres tristis|COMY
 American Dipper|Cinclus mexicanus|AMDI|Water Ouzel
 
-*Eastern Bluebird|Sialia sialis|EABL
+**Eastern Bluebird|Sialia sialis|EABL
 *Western Bluebird|Sialia mexicana|WEBL
 *Mountain Bluebird|Sialia currucoides|MOBL
 Townsend's Solitaire|Myadestes townsendi|TOSO
@@ -172,7 +172,7 @@ Bicknell's Thrush|Catharus bicknelli|BITH
 Eyebrowed Thrush|Turdus obscurus|EYTH
 Clay-colored Thrush|Turdus grayi|CCTH|Clay-colored Robin
 Rufous-backed Robin|Turdus rufopalliatus|RBRO
-*American Robin|Turdus migratorius|AMRO
+**American Robin|Turdus migratorius|AMRO
 Red-legged Thrush|Turdus plumbeus|RLTH
 Varied Thrush|Ixoreus naevius|VATH
 White-rumped Shama|Copsychus malabaricus|WRSH
@@ -192,7 +192,7 @@ Chestnut Munia|Lonchura atricapilla|CHMU
 Red Avadavat|Amandava amandava|REAV
 Orange-cheeked Waxbill|Estrilda melpoda|OCHW
 Common Waxbill|Estrilda astrild|COMW
-*House Sparrow|Passer domesticus|HOSP|English Sparrow
+**House Sparrow|Passer domesticus|HOSP|English Sparrow
 Eurasian Tree Sparrow|Passer montanus|ETSP
 Eastern Yellow Wagtail|Motacilla tschutschensis|EYWA
 White Wagtail|Motacilla alba|WHWA

@@ -1,7 +1,7 @@
 export const HERONS_TO_PARROTS = `
 American Bittern|Botaurus lentiginosus|AMBI
 Least Bittern|Botaurus exilis|LEBI|Ixobrychus exilis
-*Great Blue Heron|Ardea herodias|GBHE|Great White Heron
+**Great Blue Heron|Ardea herodias|GBHE|GBH|Great White Heron
 *Great Egret|Ardea alba|GREG|Common Egret
 Western Cattle-Egret|Ardea ibis|WECE|Cattle Egret|Bubulcus ibis
 *Snowy Egret|Egretta thula|SNEG
@@ -18,8 +18,8 @@ Roseate Spoonbill|Platalea ajaja|ROSP
 
 California Condor|Gymnogyps californianus|CACO
 *Black Vulture|Coragyps atratus|BLVU
-*Turkey Vulture|Cathartes aura|TUVU
-*Osprey|Pandion haliaetus|OSPR
+*Turkey Vulture|Cathartes aura|TUVU|Turkey Buzzard
+**Osprey|Pandion haliaetus|OSPR
 White-tailed Kite|Elanus leucurus|WTKI|Black-shouldered Kite
 Hook-billed Kite|Chondrohierax uncinatus|HBKI
 Swallow-tailed Kite|Elanoides forficatus|STKI
@@ -28,7 +28,7 @@ Golden Eagle|Aquila chrysaetos|GOEA
 Sharp-shinned Hawk|Accipiter striatus|SSHA
 *Cooper's Hawk|Astur cooperii|COHA|Accipiter cooperii
 American Goshawk|Astur atricapillus|AGOS|Northern Goshawk|Accipiter gentilis|Accipiter atricapillus|NOGO
-*Bald Eagle|Haliaeetus leucocephalus|BAEA
+**Bald Eagle|Haliaeetus leucocephalus|BAEA
 Mississippi Kite|Ictinia mississippiensis|MIKI
 Snail Kite|Rostrhamus sociabilis|SNKI|Everglade Kite
 Common Black Hawk|Buteogallus anthracinus|COBH
@@ -41,7 +41,7 @@ Hawaiian Hawk|Buteo solitarius|HAWH|Io
 Short-tailed Hawk|Buteo brachyurus|STHA
 Swainson's Hawk|Buteo swainsoni|SWHA
 Zone-tailed Hawk|Buteo albonotatus|ZTHA
-*Red-tailed Hawk|Buteo jamaicensis|RTHA|Harlan's Hawk
+**Red-tailed Hawk|Buteo jamaicensis|RTHA|Harlan's Hawk
 Rough-legged Hawk|Buteo lagopus|RLHA
 Ferruginous Hawk|Buteo regalis|FEHA
 
@@ -51,7 +51,7 @@ Puerto Rican Owl|Gymnasio nudipes|PRIO|Puerto Rican Screech-Owl
 Whiskered Screech-Owl|Megascops trichopsis|WHSO
 *Eastern Screech-Owl|Megascops asio|EASO
 *Western Screech-Owl|Megascops kennicottii|WESO
-*Great Horned Owl|Bubo virginianus|GHOW
+**Great Horned Owl|Bubo virginianus|GHOW
 Snowy Owl|Bubo scandiacus|SNOW
 Northern Hawk Owl|Surnia ulula|NHOW
 Northern Pygmy-Owl|Glaucidium gnoma|NOPO
@@ -59,7 +59,7 @@ Ferruginous Pygmy-Owl|Glaucidium brasilianum|FEPO
 Elf Owl|Micrathene whitneyi|ELOW
 Burrowing Owl|Athene cunicularia|BUOW
 Spotted Owl|Strix occidentalis|SPOW|Northern Spotted Owl|Mexican Spotted Owl
-*Barred Owl|Strix varia|BDOW|BADO
+**Barred Owl|Strix varia|BDOW|BADO
 Great Gray Owl|Strix nebulosa|GGOW
 Long-eared Owl|Asio otus|LEOW
 Short-eared Owl|Asio flammeus|SEOW|Pueo
@@ -85,7 +85,7 @@ Red-naped Sapsucker|Sphyrapicus nuchalis|RNSA
 Red-breasted Sapsucker|Sphyrapicus ruber|RBSA
 American Three-toed Woodpecker|Picoides dorsalis|ATTW
 Black-backed Woodpecker|Picoides arcticus|BBWO
-*Downy Woodpecker|Dryobates pubescens|DOWO|Picoides pubescens
+**Downy Woodpecker|Dryobates pubescens|DOWO|Picoides pubescens
 Nuttall's Woodpecker|Dryobates nuttallii|NUWO
 Ladder-backed Woodpecker|Dryobates scalaris|LBWO
 Red-cockaded Woodpecker|Dryobates borealis|RCWO|Picoides borealis

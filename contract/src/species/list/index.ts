@@ -12,11 +12,11 @@ export interface Species {
   code: string;
   /** Former, local and newer names, scientific names and codes. */
   aliases: string[];
-  /** One that many watchers meet, and so the likely meaning of "robin" or "hawk". */
-  isFamiliar: boolean;
+  /** From 0 to 2: how many watchers meet it, which decides what "robin" or "hawk" suggests. */
+  familiarity: number;
 }
 
-// A row is name|scientific name|code|aliases…, and starts with * for a familiar bird.
+// A row is name|scientific name|code|aliases…, after a * for each point of familiarity.
 const TABLES = [
   WATERFOWL_TO_HUMMINGBIRDS,
   RAILS_TO_SEABIRDS,
@@ -26,8 +26,10 @@ const TABLES = [
 ];
 
 function readRow(row: string): Species {
-  const [name = '', scientificName = '', code = '', ...aliases] = row.replace('*', '').split('|');
-  return { name, scientificName, code, aliases, isFamiliar: row.startsWith('*') };
+  const [name = '', scientificName = '', code = '', ...aliases] = row
+    .replace(/^\*+/, '')
+    .split('|');
+  return { name, scientificName, code, aliases, familiarity: row.lastIndexOf('*') + 1 };
 }
 
 /** The birds that occur regularly in the US, by their 2024 AOS names. Model-labelled. */

@@ -22,7 +22,7 @@ Black Oystercatcher|Haematopus bachmani|BLOY
 *Black-bellied Plover|Pluvialis squatarola|BBPL
 American Golden-Plover|Pluvialis dominica|AMGP|Lesser Golden-Plover
 Pacific Golden-Plover|Pluvialis fulva|PAGP|Kolea
-*Killdeer|Charadrius vociferus|KILL
+**Killdeer|Charadrius vociferus|KILL
 Common Ringed Plover|Charadrius hiaticula|CRPL
 *Semipalmated Plover|Charadrius semipalmatus|SEPL
 *Piping Plover|Charadrius melodus|PIPL
@@ -111,7 +111,7 @@ Ross's Gull|Rhodostethia rosea|ROGU
 Franklin's Gull|Leucophaeus pipixcan|FRGU
 Heermann's Gull|Larus heermanni|HEEG
 Short-billed Gull|Larus brachyrhynchus|SBIG|Mew Gull
-*Ring-billed Gull|Larus delawarensis|RBGU
+**Ring-billed Gull|Larus delawarensis|RBGU
 *Western Gull|Larus occidentalis|WEGU
 Yellow-footed Gull|Larus livens|YFGU
 *California Gull|Larus californicus|CAGU

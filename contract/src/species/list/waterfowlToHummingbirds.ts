@@ -9,7 +9,7 @@ Greater White-fronted Goose|Anser albifrons|GWFG
 Brant|Branta bernicla|BRAN|Black Brant
 Barnacle Goose|Branta leucopsis|BARG
 Cackling Goose|Branta hutchinsii|CACG
-*Canada Goose|Branta canadensis|CANG|Canadian Goose
+**Canada Goose|Branta canadensis|CANG|Canadian Goose
 Hawaiian Goose|Branta sandvicensis|HAGO|Nene
 *Mute Swan|Cygnus olor|MUSW
 Trumpeter Swan|Cygnus buccinator|TRUS
@@ -25,7 +25,7 @@ Eurasian Wigeon|Mareca penelope|EUWI
 *American Wigeon|Mareca americana|AMWI|Baldpate
 Laysan Duck|Anas laysanensis|LAYD
 Hawaiian Duck|Anas wyvilliana|HAWD|Koloa
-*Mallard|Anas platyrhynchos|MALL|Mallard Duck
+**Mallard|Anas platyrhynchos|MALL|Mallard Duck
 Mexican Duck|Anas diazi|MEDU
 American Black Duck|Anas rubripes|ABDU
 Mottled Duck|Anas fulvigula|MODU
@@ -63,7 +63,7 @@ Scaled Quail|Callipepla squamata|SCQU
 *California Quail|Callipepla californica|CAQU
 *Gambel's Quail|Callipepla gambelii|GAQU
 Montezuma Quail|Cyrtonyx montezumae|MONQ|Mearns's Quail
-*Wild Turkey|Meleagris gallopavo|WITU
+**Wild Turkey|Meleagris gallopavo|WITU|Turkey
 *Ruffed Grouse|Bonasa umbellus|RUGR
 Greater Sage-Grouse|Centrocercus urophasianus|GRSG|Sage Grouse
 Gunnison Sage-Grouse|Centrocercus minimus|GUSG
@@ -114,7 +114,7 @@ Bridled Quail-Dove|Geotrygon mystacea|BRQD
 White-tipped Dove|Leptotila verreauxi|WTDO
 White-winged Dove|Zenaida asiatica|WWDO
 Zenaida Dove|Zenaida aurita|ZEND
-*Mourning Dove|Zenaida macroura|MODO
+**Mourning Dove|Zenaida macroura|MODO
 
 Smooth-billed Ani|Crotophaga ani|SBAN
 Groove-billed Ani|Crotophaga sulcirostris|GBAN
@@ -147,7 +147,7 @@ Green-throated Carib|Eulampis holosericeus|GTCA
 Rivoli's Hummingbird|Eugenes fulgens|RIHU|Magnificent Hummingbird
 Blue-throated Mountain-gem|Lampornis clemenciae|BTMG|Blue-throated Hummingbird
 Lucifer Hummingbird|Calothorax lucifer|LUHU
-*Ruby-throated Hummingbird|Archilochus colubris|RTHU
+**Ruby-throated Hummingbird|Archilochus colubris|RTHU
 *Black-chinned Hummingbird|Archilochus alexandri|BCHU
 *Anna's Hummingbird|Calypte anna|ANHU
 Costa's Hummingbird|Calypte costae|COHU
