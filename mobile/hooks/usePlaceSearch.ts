@@ -1,5 +1,6 @@
 import { LIMITS, tidyLine, type Point } from '@nestwick/contract';
-import { createNameIndex, parseCoordinates, placeWords } from '@nestwick/contract/places';
+import { createNameIndex } from '@nestwick/contract/names';
+import { parseCoordinates, placeWords } from '@nestwick/contract/places';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryClient } from '@/lib/cache/queryClient';

@@ -1,4 +1,4 @@
-import { foldWords } from '@nestwick/contract/places';
+import { foldWords } from '@nestwick/contract/names';
 import { searchSpecies, speciesNamed, type Species } from '@nestwick/contract/species';
 
 /** A listed bird, or only a name that the watcher made up. */

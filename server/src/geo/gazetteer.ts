@@ -1,5 +1,5 @@
 import type { Place } from '@nestwick/contract';
-import { lazy, rangeStartingWith } from '@nestwick/contract/places';
+import { lazy, rangeStartingWith } from '@nestwick/contract/names';
 import tables from './generated/gazetteer.json' with { type: 'json' };
 
 export interface Town extends Place {

@@ -1,5 +1,6 @@
 import type { Locality, Point } from '@nestwick/contract';
-import { distanceMeters, lazy, METERS_PER_DEGREE, stateAt } from '@nestwick/contract/places';
+import { lazy } from '@nestwick/contract/names';
+import { distanceMeters, METERS_PER_DEGREE, stateAt } from '@nestwick/contract/places';
 import { towns, type Town } from './gazetteer';
 
 const CITY_REACH_METERS = 20_000;

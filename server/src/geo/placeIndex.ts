@@ -1,5 +1,6 @@
 import type { Place } from '@nestwick/contract';
-import { createNameIndex, lazy, placeWords } from '@nestwick/contract/places';
+import { createNameIndex, lazy } from '@nestwick/contract/names';
+import { placeWords } from '@nestwick/contract/places';
 import { counties, states, towns, type Town } from './gazetteer';
 import { otherFormsOf } from './readings';
 import { parksAndSites } from './sites';

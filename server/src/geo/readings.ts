@@ -1,4 +1,5 @@
-import { foldWords, isSlipFor, spellOut, STATE_NAMES } from '@nestwick/contract/places';
+import { foldWords, isSlipFor } from '@nestwick/contract/names';
+import { spellOut, STATE_NAMES } from '@nestwick/contract/places';
 
 /** One way to understand a search: a name, perhaps in certain states. */
 export interface Reading {

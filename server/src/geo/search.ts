@@ -1,5 +1,6 @@
 import type { Place, Point } from '@nestwick/contract';
-import { bestMatches, distanceMeters, type Match } from '@nestwick/contract/places';
+import { bestMatches, type Match } from '@nestwick/contract/names';
+import { distanceMeters } from '@nestwick/contract/places';
 import { zipsStartingWith } from './gazetteer';
 import { placesNamed, type Listed } from './placeIndex';
 import { readingsOf, searchWords, type Reading } from './readings';
