@@ -1,16 +1,37 @@
-import { button, expect, expectAccessible, loseSignal, ok, regainSignal, test, text, ZILKER_PARK } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  loseSignal,
+  ok,
+  regainSignal,
+  test,
+  text,
+  ZILKER_PARK,
+} from './support';
 import { cluster, dragMap, pin, searchFor, sheetHeader } from './support/map';
 
 const near = (north, east) => ({ lat: ZILKER_PARK.lat + north, lng: ZILKER_PARK.lng + east });
 const asksForMarkers = (url: URL) => url.pathname === '/posts' && url.searchParams.has('bbox');
 const card = (page, species) => page.getByRole('button').filter({ hasText: species });
 
-test('the map opens where the watcher stands, filters its pins and lists them', async ({ server, openApp }) => {
-  const [me, friend, stranger] = [await server.watcher(), await server.watcher(), await server.watcher()];
+test('the map opens where the watcher stands, filters its pins and lists them', async ({
+  server,
+  openApp,
+}) => {
+  const [me, friend, stranger] = [
+    await server.watcher(),
+    await server.watcher(),
+    await server.watcher(),
+  ];
   const bond = await ok(me.post('/bonds', { addresseeId: friend.id }));
   await ok(friend.post(`/bonds/${bond.id}/accept`));
   await me.savePost({ species: 'Carolina Wren', ...near(0.02, 0.01) });
-  const owl = await friend.savePost({ species: 'Barred Owl', kind: 'sighting', ...near(0, -0.015) });
+  const owl = await friend.savePost({
+    species: 'Barred Owl',
+    kind: 'sighting',
+    ...near(0, -0.015),
+  });
   await stranger.savePost({ species: 'Blue Jay', visibility: 'public', ...near(-0.02, 0.01) });
   await stranger.savePost({ species: 'Green Heron', ...near(0.02, -0.01) });
 
@@ -40,13 +61,21 @@ test('the map opens where the watcher stands, filters its pins and lists them', 
   await expect(page).toHaveURL(`/post/${owl.id}`);
 });
 
-test('one tap parts a cluster, or lists its posts if they share a point', async ({ server, openApp }) => {
+test('one tap parts a cluster, or lists its posts if they share a point', async ({
+  server,
+  openApp,
+}) => {
   const [me, stranger] = [await server.watcher(), await server.watcher()];
   const exact = { visibility: 'public', coarsePublic: false };
   await stranger.savePost({ species: 'Killdeer', ...exact, ...near(0.0101, 0.0101) });
   await stranger.savePost({ species: 'Mallard', ...exact, ...near(0.0103, 0.0103) });
   for (const [index, species] of ['Blue Jay', 'Inca Dove', 'House Finch'].entries()) {
-    await stranger.savePost({ species, visibility: 'public', lat: 30.25 + index / 1000, lng: -97.78 });
+    await stranger.savePost({
+      species,
+      visibility: 'public',
+      lat: 30.25 + index / 1000,
+      lng: -97.78,
+    });
   }
 
   const page = await openApp(me);
@@ -61,14 +90,21 @@ test('one tap parts a cluster, or lists its posts if they share a point', async 
   await expect(pin(page, 'Mallard')).toBeInViewport();
 });
 
-test('panning reloads at most once a second, and a late reply changes nothing', async ({ server, openApp }) => {
+test('panning reloads at most once a second, and a late reply changes nothing', async ({
+  server,
+  openApp,
+}) => {
   const [me, stranger] = [await server.watcher(), await server.watcher()];
   const jay = await stranger.savePost({ species: 'Blue Jay', visibility: 'public' });
   const page = await openApp(me);
   await expect(sheetHeader(page)).toHaveText('Austin, TX1 post');
 
   const held = [];
-  await page.route(asksForMarkers, async (route) => held.push({ route, response: await route.fetch() }), { times: 1 });
+  await page.route(
+    asksForMarkers,
+    async (route) => held.push({ route, response: await route.fetch() }),
+    { times: 1 },
+  );
   await dragMap(page, 10, 0);
   await expect.poll(() => held.length).toBe(1);
   await stranger.delete(`/posts/${jay.id}`);
@@ -82,7 +118,10 @@ test('panning reloads at most once a second, and a late reply changes nothing', 
   await expect(pin(page, 'Wood Duck')).toBeVisible();
 
   const starts = await page.evaluate(() =>
-    performance.getEntriesByType('resource').filter(({ name }) => name.includes('/posts?bbox')).map(({ startTime }) => startTime),
+    performance
+      .getEntriesByType('resource')
+      .filter(({ name }) => name.includes('/posts?bbox'))
+      .map(({ startTime }) => startTime),
   );
   expect(starts.length).toBeGreaterThan(1);
   starts.slice(1).forEach((start, index) => expect(start - starts[index]).toBeGreaterThan(950));
@@ -92,24 +131,30 @@ test('a failed load says so, and can be tried again', async ({ server, openApp }
   const [me, stranger] = [await server.watcher(), await server.watcher()];
   await stranger.savePost({ species: 'Osprey', visibility: 'public', lat: 41.63, lng: -70.62 });
   const page = await openApp(me);
-  await server.sql('ALTER TABLE post RENAME TO misplaced');
+  const error = { code: 'server_fault', message: 'Something went wrong.' };
+  await page.route(asksForMarkers, (route) => route.fulfill({ status: 500, json: { error } }));
   await searchFor(page, '41.63, -70.62');
   await expect(page.getByRole('alert')).toContainText('Couldn’t load the posts here');
   await expect(sheetHeader(page)).not.toContainText('No posts');
 
-  await server.sql('ALTER TABLE misplaced RENAME TO post');
+  await page.unroute(asksForMarkers);
   await button(page, 'Try again').click();
   await expect(pin(page, 'Osprey')).toBeVisible();
 });
 
-test('a cold start offline shows the last view, and the journal anywhere', async ({ server, openApp }) => {
+test('a cold start offline shows the last view, and the journal anywhere', async ({
+  server,
+  openApp,
+}) => {
   const [me, stranger] = [await server.watcher(), await server.watcher()];
   await stranger.savePost({ species: 'Osprey', visibility: 'public', lat: 41.63, lng: -70.62 });
   await me.savePost({ species: 'Common Loon', lat: 47.9, lng: -91.8 });
   const page = await openApp(me);
   await searchFor(page, '41.63, -70.62');
   await expect(sheetHeader(page)).toContainText('1 post');
-  await page.waitForFunction(() => ['Osprey', 'Common Loon'].every((bird) => Object.values(localStorage).join().includes(bird)));
+  await page.waitForFunction(() =>
+    ['Osprey', 'Common Loon'].every((bird) => Object.values(localStorage).join().includes(bird)),
+  );
 
   await loseSignal(page, server);
   await page.reload();
@@ -130,7 +175,12 @@ test('a cold start offline shows the last view, and the journal anywhere', async
 test('a view that spans 180° shows both ends of the Aleutians', async ({ server, openApp }) => {
   const [me, stranger] = [await server.watcher(), await server.watcher()];
   await stranger.savePost({ species: 'Whooper Swan', visibility: 'public', lat: 52.9, lng: 173.2 });
-  await stranger.savePost({ species: 'Rock Ptarmigan', visibility: 'public', lat: 51.88, lng: -176.65 });
+  await stranger.savePost({
+    species: 'Rock Ptarmigan',
+    visibility: 'public',
+    lat: 51.88,
+    lng: -176.65,
+  });
   const page = await openApp(me, { at: null });
   await searchFor(page, '51.95, 179.6');
   const map = page.getByRole('region', { name: 'Map' });

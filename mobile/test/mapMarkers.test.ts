@@ -5,17 +5,42 @@ import { boundsOf, contains, offsetOf, pointAt } from '@/lib/map/mercator';
 
 const EVERYONE = { from: 'everyone' };
 const between = (west, east) => ({ west, east, south: 29, north: 31 });
-const pin = (id, lng, fields = {}) => ({ id, lat: 30, lng, ownerId: 'other', kind: 'nest', visibility: 'public', ...fields });
+const pin = (id, lng, fields = {}) => ({
+  id,
+  lat: 30,
+  lng,
+  ownerId: 'other',
+  kind: 'nest',
+  visibility: 'public',
+  ...fields,
+});
 const own = (id, lng, fields = {}) => pin(id, lng, { ownerId: 'me', ...fields });
-const cluster = (count, west, east) => ({ count, lat: 30, lng: (west + east) / 2, cell: between(west, east) });
-const snapshot = (fields) => ({ bounds: between(0, 10), zoom: 8, filter: EVERYONE, askedAt: 100, pins: [], clusters: [], ...fields });
+const cluster = (count, west, east) => ({
+  count,
+  lat: 30,
+  lng: (west + east) / 2,
+  cell: between(west, east),
+});
+const snapshot = (fields) => ({
+  bounds: between(0, 10),
+  zoom: 8,
+  filter: EVERYONE,
+  askedAt: 100,
+  pins: [],
+  clusters: [],
+  ...fields,
+});
 
 function shown(knowledge, area = {}) {
   const { pins, clusters, waiting } = knownMarkers(
     { bounds: between(0, 10), zoom: 8, filter: EVERYONE, ...area },
     { viewerId: 'me', snapshots: [], journal: [], queue: [], confirmedAt: () => 0, ...knowledge },
   );
-  return [...pins.map(({ id }) => id), ...clusters.map(({ count }) => count), ...waiting.map(({ id, lng }) => `${id} waiting at ${lng}`)];
+  return [
+    ...pins.map(({ id }) => id),
+    ...clusters.map(({ count }) => count),
+    ...waiting.map(({ id, lng }) => `${id} waiting at ${lng}`),
+  ];
 }
 
 describe('piecing the map together', () => {
@@ -31,15 +56,24 @@ describe('piecing the map together', () => {
   });
 
   test('a filter that was never loaded shows the known pins that surely pass it', () => {
-    const pins = [own('wren', 1), pin('jay', 2), pin('owl', 3, { visibility: 'bonds', kind: 'sighting' })];
+    const pins = [
+      own('wren', 1),
+      pin('jay', 2),
+      pin('owl', 3, { visibility: 'bonds', kind: 'sighting' }),
+    ];
     const snapshots = [snapshot({ pins, clusters: [cluster(9, 5, 6)] })];
     expect(shown({ snapshots }, { filter: { from: 'mine' } })).toEqual(['wren']);
     expect(shown({ snapshots }, { filter: { from: 'bonds' } })).toEqual(['owl']);
-    expect(shown({ snapshots }, { filter: { ...EVERYONE, kind: 'nest' } })).toEqual(['wren', 'jay']);
+    expect(shown({ snapshots }, { filter: { ...EVERYONE, kind: 'nest' } })).toEqual([
+      'wren',
+      'jay',
+    ]);
   });
 
   test('a post deleted on another device goes, though the journal still has it', () => {
-    expect(shown({ snapshots: [snapshot()], journal: [own('wren', 3)], confirmedAt: () => 50 })).toEqual([]);
+    expect(
+      shown({ snapshots: [snapshot()], journal: [own('wren', 3)], confirmedAt: () => 50 }),
+    ).toEqual([]);
   });
 
   test('a count is rough only when a cluster lies across the edge', () => {
@@ -59,8 +93,12 @@ describe('the upload queue', () => {
     expect(shown({ ...before, queue })).toEqual(['wren waiting at 3']);
     expect(shown({ ...before, ...saved, queue })).toEqual(['wren waiting at 3']);
     expect(shown({ ...before, ...saved })).toEqual(['wren']);
-    expect(shown({ ...saved, snapshots: [snapshot({ askedAt: 300, pins: [wren] })] })).toEqual(['wren']);
-    expect(shown({ ...saved, snapshots: [snapshot({ clusters: [cluster(2, 2, 4)] })] })).toEqual([2]);
+    expect(shown({ ...saved, snapshots: [snapshot({ askedAt: 300, pins: [wren] })] })).toEqual([
+      'wren',
+    ]);
+    expect(shown({ ...saved, snapshots: [snapshot({ clusters: [cluster(2, 2, 4)] })] })).toEqual([
+      2,
+    ]);
   });
 
   test('a queued move takes the post out of its cluster', () => {
@@ -70,14 +108,22 @@ describe('the upload queue', () => {
   });
 
   test('a queued delete removes a pin, and leaves the other of a pair as a pin', () => {
-    const queued = { journal: [wren, own('dove', 3.1)], queue: [{ id: 'wren', before: wren, after: null }] };
+    const queued = {
+      journal: [wren, own('dove', 3.1)],
+      queue: [{ id: 'wren', before: wren, after: null }],
+    };
     expect(shown({ ...queued, snapshots: [snapshot({ pins: [wren] })] })).toEqual([]);
-    expect(shown({ ...queued, snapshots: [snapshot({ clusters: [cluster(2, 2, 4)] })] })).toEqual(['dove']);
+    expect(shown({ ...queued, snapshots: [snapshot({ clusters: [cluster(2, 2, 4)] })] })).toEqual([
+      'dove',
+    ]);
   });
 });
 
 test('gathering loses no post, covers no count, and keeps each post within its flock’s bounds', () => {
-  const offsets = fc.array(fc.record({ x: fc.integer({ min: -190, max: 190 }), y: fc.integer({ min: -390, max: 390 }) }), { maxLength: 120, size: 'max' });
+  const offsets = fc.array(
+    fc.record({ x: fc.integer({ min: -190, max: 190 }), y: fc.integer({ min: -390, max: 390 }) }),
+    { maxLength: 120, size: 'max' },
+  );
   const cameras = fc.record({
     center: fc.constantFrom({ lat: 30, lng: -97 }, { lat: 52, lng: 180 }, { lat: -14, lng: -170 }),
     zoom: fc.integer({ min: 4, max: 20 }),
@@ -87,12 +133,16 @@ test('gathering loses no post, covers no count, and keeps each post within its f
     const { alone, flocks } = gatherFlocks({ pins, clusters: [] }, camera);
     const view = boundsOf(camera, { width: 390, height: 790 });
     const places = flocks.map(({ point }) => offsetOf(point, camera));
-    const gaps = places.flatMap((one, index) => places.slice(0, index).map((other) => Math.hypot(one.x - other.x, one.y - other.y)));
+    const gaps = places.flatMap((one, index) =>
+      places.slice(0, index).map((other) => Math.hypot(one.x - other.x, one.y - other.y)),
+    );
 
     expect(flocks.reduce((sum, { count }) => sum + count, alone.length)).toBe(pins.length);
     expect(Math.min(...gaps)).toBeGreaterThan(43);
     expect(pins.every((one) => contains(view, one))).toBe(true);
-    expect(flocks.every((flock) => flock.pins.every((one) => contains(boundsOfFlock(flock), one)))).toBe(true);
+    expect(
+      flocks.every((flock) => flock.pins.every((one) => contains(boundsOfFlock(flock), one))),
+    ).toBe(true);
   };
   fc.assert(fc.property(offsets, cameras, holds), { seed: 11, numRuns: 60 });
 });

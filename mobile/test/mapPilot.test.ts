@@ -10,8 +10,10 @@ function start() {
   return {
     ...pilot,
     camera: () => pilot.store.getState().camera,
-    getFix: (point, accuracyMeters = 9) => pilot.takePosition({ denied: false, fix: point && { ...point, accuracyMeters, takenAt: 0 } }),
-    drag: (center, settled = true) => pilot.takeMove({ camera: { center, zoom: 18 }, byWatcher: true, settled }),
+    getFix: (point, accuracyMeters = 9) =>
+      pilot.takePosition({ denied: false, fix: point && { ...point, accuracyMeters, takenAt: 0 } }),
+    drag: (center, settled = true) =>
+      pilot.takeMove({ camera: { center, zoom: 18 }, byWatcher: true, settled }),
   };
 }
 
@@ -96,7 +98,14 @@ test('cancelling an untouched crosshair goes back to the view before it', () => 
 });
 
 test('distances read as a person would say them', () => {
-  expect([9.1, 47, 303, 304, 16_050, 2e6].map(formatLength)).toEqual(['30 ft', '150 ft', '990 ft', '0.2 mi', '10 mi', '1,243 mi']);
+  expect([9.1, 47, 303, 304, 16_050, 2e6].map(formatLength)).toEqual([
+    '30 ft',
+    '150 ft',
+    '990 ft',
+    '0.2 mi',
+    '10 mi',
+    '1,243 mi',
+  ]);
   expect(describeWay(HERE, north(0.7))).toBe('At your position');
   expect(describeWay(HERE, { ...north(30), lng: HERE.lng - 0.00001 })).toBe('98 ft N of you');
   expect(describeWay(CAPE_MAY, HERE)).toBe('1,424 mi W of you');

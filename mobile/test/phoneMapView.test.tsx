@@ -4,7 +4,10 @@ import { Platform, Text } from 'react-native';
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
 import { PhoneMapView } from '@/services/device/PhoneMapView';
 
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
+  __esModule: true,
+  default: {},
+}));
 
 const AUSTIN = { lat: 30.267, lng: -97.773 };
 const SIZE = { width: 256, height: 600 };
@@ -18,16 +21,37 @@ const marker = (fields) => ({
   layer: 1,
   ...fields,
 });
-const region = (latitude, longitude, longitudeDelta) => ({ latitude, longitude, longitudeDelta, latitudeDelta: 10 });
+const region = (latitude, longitude, longitudeDelta) => ({
+  latitude,
+  longitude,
+  longitudeDelta,
+  latitudeDelta: 10,
+});
 const command = (name) => jest.spyOn(MapView.prototype, name).mockImplementation(() => {});
 const nativeMap = () => screen.UNSAFE_getByType(MapView);
-const becomeReady = () => fireEvent(nativeMap().findAll((node) => typeof node.type === 'string')[0], 'mapReady');
+const becomeReady = () =>
+  fireEvent(nativeMap().findAll((node) => typeof node.type === 'string')[0], 'mapReady');
 
 function mount(platform, props = {}, { ready = true } = {}) {
   jest.replaceProperty(Platform, 'OS', platform);
-  const calls = { animateToRegion: command('animateToRegion'), animateCamera: command('animateCamera'), setCamera: command('setCamera'), onMove: jest.fn() };
+  const calls = {
+    animateToRegion: command('animateToRegion'),
+    animateCamera: command('animateCamera'),
+    setCamera: command('setCamera'),
+    onMove: jest.fn(),
+  };
   const ref = createRef();
-  render(<PhoneMapView ref={ref} size={SIZE} initialCamera={{ center: AUSTIN, zoom: 4 }} markers={[]} shapes={[]} onMove={calls.onMove} {...props} />);
+  render(
+    <PhoneMapView
+      ref={ref}
+      size={SIZE}
+      initialCamera={{ center: AUSTIN, zoom: 4 }}
+      markers={[]}
+      shapes={[]}
+      onMove={calls.onMove}
+      {...props}
+    />,
+  );
   if (ready) becomeReady();
   return { ref, ...calls };
 }
@@ -40,15 +64,26 @@ afterEach(() => {
 test('Android’s negative width across the antimeridian gives the right zoom', () => {
   const { onMove } = mount('android');
   nativeMap().props.onRegionChange(region(52, 179, 22.5 - 360), { isGesture: true });
-  expect(onMove).toHaveBeenCalledWith({ camera: { center: { lat: 52, lng: 179 }, zoom: 4 }, byWatcher: true, settled: false });
+  expect(onMove).toHaveBeenCalledWith({
+    camera: { center: { lat: 52, lng: 179 }, zoom: 4 },
+    byWatcher: true,
+    settled: false,
+  });
 });
 
 test('the map comes to rest on the point in the middle of the view, not on the region’s centre', async () => {
   const { onMove } = mount('android');
-  const middle = command('coordinateForPoint').mockResolvedValue({ latitude: 41.5, longitude: -97 });
+  const middle = command('coordinateForPoint').mockResolvedValue({
+    latitude: 41.5,
+    longitude: -97,
+  });
   await nativeMap().props.onRegionChangeComplete(region(39, -97, 22.5), { isGesture: true });
   expect(middle).toHaveBeenCalledWith({ x: 128, y: 300 });
-  expect(onMove).toHaveBeenLastCalledWith({ camera: { center: { lat: 41.5, lng: -97 }, zoom: 4 }, byWatcher: true, settled: true });
+  expect(onMove).toHaveBeenLastCalledWith({
+    camera: { center: { lat: 41.5, lng: -97 }, zoom: 4 },
+    byWatcher: true,
+    settled: true,
+  });
 });
 
 test('a slow answer about the middle is dropped once the map has been sent elsewhere', async () => {
@@ -85,20 +120,28 @@ test('a fix that comes before the map is ready is not lost', () => {
   ref.current.moveTo({ center: { lat: 52.9, lng: 173.2 }, zoom: 18 }, true);
   expect(animateCamera).not.toHaveBeenCalled();
   becomeReady();
-  expect(setCamera).toHaveBeenCalledWith(expect.objectContaining({ center: { latitude: 52.9, longitude: 173.2 }, zoom: 18 }));
+  expect(setCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ center: { latitude: 52.9, longitude: 173.2 }, zoom: 18 }),
+  );
 });
 
 test('a pin is its photo on iOS, standing on its point, and can be pressed', () => {
   const onPress = jest.fn();
   mount('ios', { markers: [marker({ bundledImage: 7, onPress })] });
-  expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({ image: undefined, centerOffset: { x: 0, y: -32 } });
+  expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
+    image: undefined,
+    centerOffset: { x: 0, y: -32 },
+  });
   fireEvent.press(screen.getByText('photo'), { stopPropagation() {} });
   expect(onPress).toHaveBeenCalled();
 });
 
 test('a pin is a bundled image on Android', () => {
   mount('android', { markers: [marker({ bundledImage: 7 })] });
-  expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({ image: 7, tracksViewChanges: false });
+  expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
+    image: 7,
+    tracksViewChanges: false,
+  });
   expect(screen.queryByText('photo')).toBeNull();
 });
 
@@ -123,7 +166,10 @@ test('shapes, satellite pictures and long presses reach the native map and come 
   mount('android', { shapes, satellite: true, onLongPress });
   expect(nativeMap().props.mapType).toBe('hybrid');
   expect(screen.UNSAFE_getByType(Circle).props.radius).toBe(9);
-  expect(screen.UNSAFE_getByType(Polygon).props.coordinates).toContainEqual({ latitude: 4, longitude: 1 });
+  expect(screen.UNSAFE_getByType(Polygon).props.coordinates).toContainEqual({
+    latitude: 4,
+    longitude: 1,
+  });
   nativeMap().props.onLongPress({ nativeEvent: { coordinate: { latitude: 52, longitude: 187 } } });
   expect(onLongPress).toHaveBeenCalledWith({ lat: 52, lng: -173 });
 });

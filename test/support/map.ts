@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { button } from './page';
 
-export const pin = (page, species) => page.getByRole('button', { name: new RegExp(`^${species}, `) });
+export const pin = (page, species) =>
+  page.getByRole('button', { name: new RegExp(`^${species}, `) });
 
 export const cluster = (page, count) => button(page, `Cluster of ${count} posts`);
 

@@ -11,7 +11,6 @@ import { boundsOf } from '@/lib/map/mercator';
 import { openFlock } from '@/lib/map/openFlock';
 import { openPost } from '@/lib/navigation';
 import { startNewPost } from '@/lib/posts/editing';
-import { toastError } from '@/lib/toast';
 import type { Size } from '@/services/device/mapView';
 import { useRememberedView } from '@/stores/rememberedView';
 import { BrowseControls } from './BrowseControls';
@@ -56,9 +55,9 @@ export function MapExplorer({ size }: Props) {
     [filter, pilot],
   );
 
-  function writePostAt(point: Point) {
+  async function writePostAt(point: Point) {
+    await startNewPost(point);
     pilot.finishPlacing();
-    startNewPost(point).catch(toastError);
   }
 
   const inView = useMemo(() => {

@@ -11,7 +11,7 @@ import { SpotCard } from './SpotCard';
 
 interface Props {
   pilot: MapPilot;
-  onUse: (point: Point) => void;
+  onUse: (point: Point) => unknown;
   onCancel: () => void;
   /** Tells how much of the map's lower edge the card hides. */
   onCover: (height: number) => void;

@@ -1,5 +1,6 @@
 import type { Point } from '@nestwick/contract';
 import { isInUs } from '@nestwick/contract/places';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -13,7 +14,8 @@ import { SpotReadout } from './SpotReadout';
 
 interface Props {
   pilot: MapPilot;
-  onUse: (point: Point) => void;
+  /** Further taps are ignored until a promise that it gives has settled. */
+  onUse: (point: Point) => unknown;
 }
 
 // In steps, so that the watcher can aim again on the way in.
@@ -31,6 +33,14 @@ export function SpotCard({ pilot, onUse }: Props) {
       zoom: Math.min(resting.zoom + ZOOM_STEP, PLACING_ZOOM),
     });
 
+  const isBusy = useRef(false);
+  async function confirm() {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await onUse(spotOf(pilot.store.getState().camera));
+    isBusy.current = false;
+  }
+
   return (
     <Card role="group" aria-label="Chosen spot" style={styles.card}>
       {!isSupported && <MapNotice tone="danger" text="Outside supported area" />}
@@ -42,11 +52,7 @@ export function SpotCard({ pilot, onUse }: Props) {
         />
       )}
       <SpotReadout pilot={pilot} place={isSupported ? formatLocality(locality) : ''} />
-      <Button
-        label="Use this spot"
-        disabled={!isSupported}
-        onPress={() => onUse(spotOf(pilot.store.getState().camera))}
-      />
+      <Button label="Use this spot" disabled={!isSupported} onPress={confirm} />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ import { PinDropControls } from './PinDropControls';
 interface Props {
   /** Without one, the crosshair starts on the watcher's position. */
   initialPoint?: Point;
-  onUse: (point: Point) => void;
+  onUse: (point: Point) => unknown;
   onCancel: () => void;
 }
 

@@ -57,6 +57,8 @@ export function createMapPilot(start: Camera, mayAnimate: boolean) {
   let map: MapHandle | null = null;
   let lead: 'nobody' | 'firstFix' | 'position' | 'watcher' = 'nobody';
   let beforePlacing = start;
+  let lastSeenAt: Point | null = null;
+  const center = () => store.getState().camera.center;
 
   function show({ center: { lat, lng }, zoom }: Camera) {
     const from = store.getState().camera;
@@ -88,10 +90,9 @@ export function createMapPilot(start: Camera, mayAnimate: boolean) {
   }
 
   function finishPlacing() {
-    const { fix, camera } = store.getState();
     // A nest pinned from a safe distance is no wish to start the next pin there.
-    if (lead !== 'watcher' || (fix && distanceMeters(fix, camera.center) < WALKING_METERS))
-      lead = 'nobody';
+    const isClose = lastSeenAt && distanceMeters(lastSeenAt, center()) < WALKING_METERS;
+    if (lead !== 'watcher' || isClose) lead = 'nobody';
     store.setState({ placing: false });
   }
 
@@ -100,7 +101,7 @@ export function createMapPilot(start: Camera, mayAnimate: boolean) {
     steerTo,
     locate,
     finishPlacing,
-    center: () => store.getState().camera.center,
+    center,
 
     attach(handle: MapHandle | null) {
       map = handle;
@@ -123,6 +124,7 @@ export function createMapPilot(start: Camera, mayAnimate: boolean) {
     },
 
     takePosition(position: Position) {
+      lastSeenAt = position.fix ?? lastSeenAt;
       store.setState(position);
       followFix();
     },
