@@ -20,7 +20,8 @@ function wholeNumber(most: number) {
   return z.coerce.number(error).int(error).min(0, error).max(most, error);
 }
 
-const mailbox = z.email('must be an e-mail address');
+// With or without a name before it.
+const mailbox = z.string().regex(/\S@\S/, 'must be an e-mail address');
 
 export const settingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/nestwick'),
