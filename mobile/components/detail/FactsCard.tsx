@@ -19,7 +19,7 @@ export function FactsCard({ post, isMine }: Props) {
   const approximate = post.coarsePublic && !isMine;
   const coordinates = formatPoint(post, approximate ? 2 : 5);
   const precision = isMine
-    ? `Others see only the square, at ${formatPoint(coarsePoint(post), 2)}`
+    ? `Others see only ${formatPoint(coarsePoint(post), 2)}`
     : 'Approximate location';
   const copy = () =>
     setStringAsync(coordinates).then(() => toast('Coordinates copied'), toastError);
