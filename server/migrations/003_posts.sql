@@ -51,7 +51,8 @@ CREATE TABLE post (
     ON UPDATE CASCADE ON DELETE CASCADE
 );
 CREATE INDEX post_in_order ON post (seq, x, y);
-CREATE INDEX post_in_journal ON post (owner_id, seq) INCLUDE (audience, status);
+CREATE INDEX post_in_journal ON post (owner_id, seq)
+  INCLUDE (audience, x, y, exact_x, exact_y, kind, status);
 CREATE INDEX ON post (photo_key) WHERE photo_key IS NOT NULL;
 CREATE INDEX ON post (video_key) WHERE video_key IS NOT NULL;
 

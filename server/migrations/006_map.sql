@@ -2,8 +2,8 @@
 
 CREATE INDEX post_public_spot ON post USING gist (point(x, y)) INCLUDE (x, y, seq, kind, owner_id)
   WHERE audience = 'everyone';
-CREATE INDEX post_spot_by_owner ON post (owner_id, audience, x, y)
-  INCLUDE (exact_x, exact_y, seq, kind);
+CREATE INDEX post_bonds_only_spot ON post (owner_id) INCLUDE (x, y, seq, kind)
+  WHERE audience = 'bonds';
 
 -- The map reads these indexes alone only where a vacuum has passed, so ask for one early.
 ALTER TABLE post SET (

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
-import { createApi } from './http/createApi';
+import { createApi, mountApi } from './http/api';
 import { allJobs } from './jobs/allJobs';
 import { startJobs } from './jobs/runJobs';
 import { withSafeErrors } from './log';
@@ -24,15 +24,10 @@ export interface Server {
 /** `front` holds the entry point's own handlers, which see each request before the API does. */
 export async function createServer(given: Parts, front: RequestHandler[] = []): Promise<Server> {
   const parts = { ...given, log: withSafeErrors(given.log) };
-  const httpServer = createHttpServer(
-    // A 60 MB clip over a weak signal outlasts Node's five minutes, and proxies reuse a
-    // connection for a minute.
-    { requestTimeout: 30 * 60_000, keepAliveTimeout: 65_000 },
-    (request, response) => api(request, response),
-  );
+  const { api, httpServer } = createApi();
   const realtime = await startRealtime(httpServer, parts);
   const context: Context = { ...parts, notifier: realtime.notifier };
-  const api = createApi(context, allRoutes(context), front);
+  mountApi(api, context, allRoutes(context), front);
   let jobs: ReturnType<typeof startJobs> | undefined;
 
   return {
