@@ -1,10 +1,10 @@
-import type { PostFields, PostKind } from '@nestwick/contract';
+import type { Point, PostFields, PostKind } from '@nestwick/contract';
 import { minBy, sortBy } from 'es-toolkit';
-import { DEMO_POSITION } from './accounts';
 import { AREAS, type AreaName } from './content/areas';
+import { CLIP_NOTE, FIRST_MAP } from './content/firstMap';
 import { AFTERTHOUGHTS, NOTES } from './content/notes';
 import { CALENDARS, isInSeason } from './content/seasons';
-import { ines, WATCHERS, type Watcher } from './content/watchers';
+import { WATCHERS, type Watcher } from './content/watchers';
 import type { DemoSpecies } from './drawings/plates';
 import type { Random } from './random';
 
@@ -13,7 +13,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export const HISTORY_DAYS = 365;
 
 const SITE_SPREAD_DEGREES = 0.0014;
-const FINDS_AN_OUTING = 7;
+const FINDS_AN_OUTING = 9;
 
 export interface PlannedPost {
   owner: Watcher;
@@ -22,8 +22,22 @@ export interface PlannedPost {
   hasClip?: boolean;
 }
 
+interface Find extends Point {
+  site: string;
+  kind: PostKind;
+  species: DemoSpecies;
+}
+
+interface Observation extends Find, Pick<PostFields, 'visibility' | 'coarsePublic'> {
+  owner: Watcher;
+  day: number;
+  hasClip?: boolean;
+}
+
+const monthOf = (day: number) => new Date(day).getUTCMonth() + 1;
+
 /** Everything that could be found in an area in one month. */
-function findsIn(area: AreaName, month: number) {
+function findsIn(area: AreaName, month: number): Find[] {
   const { region, sites } = AREAS[area];
   return sites.flatMap(([site, lat, lng, birds]) =>
     birds.flatMap((bird) =>
@@ -34,15 +48,13 @@ function findsIn(area: AreaName, month: number) {
   );
 }
 
-type Find = ReturnType<typeof findsIn>[number];
-
 /** Of one outing's finds, the one least posted, above all lately, so that lists seldom repeat. */
-function bestFind(random: Random, possible: Find[], posted: Find[]) {
+function bestFind(random: Random, possible: Find[], owner: Watcher, posted: Observation[]) {
   const finds = Array.from({ length: FINDS_AN_OUTING }, () => random.pick(possible));
+  const lately = [...posted.slice(-10), ...posted.filter((one) => one.owner === owner).slice(-4)];
   const timesIn = (earlier: Find[], { species, kind }: Find) =>
     earlier.filter((other) => other.species === species && other.kind === kind).length;
-  const staleness = (find: Find) =>
-    timesIn(posted, find) + 12 * timesIn(posted.slice(-8), find) + (find.kind === 'nest' ? 0 : 4);
+  const staleness = (find: Find) => timesIn(posted, find) + 30 * timesIn(lately, find);
   return minBy(finds, staleness) ?? random.pick(finds);
 }
 
@@ -59,26 +71,56 @@ function audienceOf(random: Random, kind: PostKind) {
     : ({ visibility: 'public', coarsePublic: isNest || random.chance(0.2) } as const);
 }
 
-const midnightUtc = (time: number) => time - (time % DAY_MS);
+function observeFirstMap(lastDay: number): Observation[] {
+  return FIRST_MAP.map(([owner, bird, kind, visibility, site, lat, lng], index) => {
+    let day = lastDay - index * DAY_MS;
+    while (!isInSeason(bird, kind, 'south', monthOf(day))) day -= 20 * DAY_MS;
+    const find = { site, lat, lng, kind, species: CALENDARS[bird].species };
+    const coarsePublic = kind === 'nest' && visibility === 'public';
+    return { ...find, owner, day, visibility, coarsePublic, hasClip: index === 0 };
+  });
+}
 
-/** The moment when the sun reads `hour` at a longitude. */
-const solarTime = (day: number, hour: number, lng: number) => day + (hour - lng / 15) * HOUR_MS;
+/** Works back from the last day, because the newest posts are the ones that most need variety. */
+function observeYear(random: Random, lastDay: number): Observation[] {
+  const outings = WATCHERS.flatMap((owner) =>
+    owner.journal.flatMap(([area, count]) =>
+      Array.from({ length: count }, (_, index) => {
+        const daysAgo = Math.floor((HISTORY_DAYS * random.between(index, index + 1)) / count);
+        return { owner, area, day: lastDay - daysAgo * DAY_MS };
+      }),
+    ),
+  );
 
-function songClip(day: number): PlannedPost {
-  const observedAt = solarTime(day, 9, DEMO_POSITION.lng);
+  const observed = observeFirstMap(lastDay).reverse();
+  for (const { owner, area, day } of sortBy(outings, ['day']).reverse()) {
+    const find = bestFind(random, findsIn(area, monthOf(day)), owner, observed);
+    observed.push({
+      ...find,
+      ...audienceOf(random, find.kind),
+      owner,
+      day,
+      lat: random.around(find.lat, SITE_SPREAD_DEGREES),
+      lng: random.around(find.lng, SITE_SPREAD_DEGREES),
+    });
+  }
+  return observed;
+}
+
+function writeUp(random: Random, { owner, day, site, hasClip, ...fields }: Observation) {
+  const { species, kind, lng, coarsePublic } = fields;
+  const observedAt = day + (hourSeen(random, species, monthOf(day)) - lng / 15) * HOUR_MS;
+  const note = hasClip ? CLIP_NOTE : random.deal(NOTES[species][kind]);
+  // Naming the site would undo a coarse post's rounding.
+  const where = coarsePublic ? '' : `${site}. `;
+  const afterthought = random.chance(0.5) ? random.deal(AFTERTHOUGHTS[kind]) : '';
   return {
-    owner: ines,
-    savedAt: observedAt + HOUR_MS,
-    hasClip: true,
+    owner,
+    hasClip,
+    savedAt: observedAt + random.between(0.02, 1) * HOUR_MS,
     fields: {
-      kind: 'sighting',
-      species: 'Northern Cardinal',
-      notes:
-        'Sound on for this one: three long down-slurs, then the quick run. He has used the same juniper all week.\n\nZilker Nature Preserve.',
-      lat: 30.27153,
-      lng: -97.77712,
-      visibility: 'public',
-      coarsePublic: false,
+      ...fields,
+      notes: `${note}\n\n${where}${afterthought}`,
       observedAt: new Date(observedAt).toISOString(),
     },
   };
@@ -86,42 +128,8 @@ function songClip(day: number): PlannedPost {
 
 /** A year of everyone's posts, oldest first, each in its bird's range and season. */
 export function planPosts(random: Random, now: number): PlannedPost[] {
-  // The last day that is over everywhere in the US.
-  const lastDay = midnightUtc(now - 32 * HOUR_MS);
-  const outings = WATCHERS.flatMap((owner) =>
-    owner.journal.flatMap(([area, count]) =>
-      Array.from({ length: count }, (_, index) => {
-        const share = random.between(index, index + 1) / count;
-        return { owner, area, day: lastDay - Math.floor(HISTORY_DAYS * share ** 1.2) * DAY_MS };
-      }),
-    ),
-  );
-
-  const posted: Find[] = [];
-  const posts = sortBy(outings, ['day']).map(({ owner, area, day }): PlannedPost => {
-    const month = new Date(day).getUTCMonth() + 1;
-    const find = bestFind(random, findsIn(area, month), posted);
-    const { site, lat, lng, kind, species } = find;
-    posted.push(find);
-
-    const audience = audienceOf(random, kind);
-    const observedAt = solarTime(day, hourSeen(random, species, month), lng);
-    // Naming the site would undo a coarse post's rounding.
-    const where = audience.coarsePublic ? '' : `${site}. `;
-    const afterthought = random.chance(0.5) ? random.deal(AFTERTHOUGHTS[kind]) : '';
-    return {
-      owner,
-      savedAt: observedAt + random.between(0.02, 1) * HOUR_MS,
-      fields: {
-        kind,
-        species,
-        notes: `${random.deal(NOTES[species][kind])}\n\n${where}${afterthought}`,
-        lat: random.around(lat, SITE_SPREAD_DEGREES),
-        lng: random.around(lng, SITE_SPREAD_DEGREES),
-        observedAt: new Date(observedAt).toISOString(),
-        ...audience,
-      },
-    };
-  });
-  return sortBy([...posts, songClip(lastDay)], ['savedAt']);
+  // The last day whose daylight is over everywhere in the US, as its midnight in UTC.
+  const lastDay = Math.floor((now - 32 * HOUR_MS) / DAY_MS) * DAY_MS;
+  const posts = observeYear(random, lastDay).map((observation) => writeUp(random, observation));
+  return sortBy(posts, ['savedAt']);
 }

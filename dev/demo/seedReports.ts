@@ -8,7 +8,8 @@ import type { Stage } from './stage';
 export async function seedReports({ act, idOf }: Stage, posts: SavedPost[], now: number) {
   const [spammed, careless] = posts
     .filter(({ owner, fields }) => owner === arjun && fields.visibility === 'public')
-    .slice(-4);
+    .filter(({ fields }) => fields.kind === 'sighting')
+    .slice(-6);
   if (!spammed || !careless) throw new Error('The demo has too few public posts to report.');
 
   const report = (reporter: Account, hoursAgo: number, body: NewReport) =>

@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { allPages, DAY, ok, refusal, useTestServer } from '../../server/test/support';
 import {
   AT_LIMIT_ACCOUNT,
+  DEMO_POSITION,
   FREE_ACCOUNT,
   MODERATOR_ACCOUNT,
   PREMIUM_ACCOUNT,
@@ -49,6 +50,16 @@ describe('the demo, seeded by two servers at once after a run that was killed', 
       const me = await ok((await signIn(account)).get('/me'));
       expect(me.displayName).toBe(account.displayName);
     }
+  });
+
+  test('the first map of someone with no bonds has a dozen pictures, nests among them', async () => {
+    const { lat, lng } = DEMO_POSITION;
+    const bbox = [lng - 0.033, lat - 0.04, lng + 0.033, lat + 0.04];
+    const { pins } = await ok(
+      (await signIn({ subject: 'demo-spammer' })).get(`/posts?bbox=${bbox}&width=390`),
+    );
+    expect(pins.length).toBeGreaterThanOrEqual(12);
+    expect(pins.map(({ kind }) => kind)).toContain('nest');
   });
 
   test('the watcher at the limit has 50 posts and cannot save another', async () => {
