@@ -123,6 +123,16 @@ describe('editing a post', () => {
     expect(await ok(publish(2))).toEqual(published);
   });
 
+  test('won’t publish one that the watcher took back while the request was on its way', async () => {
+    const post = await ada.savePost();
+    const held = holdGeocoder();
+    const publish = edit(post, { visibility: 'public', ifRevision: 1 });
+    const release = await held;
+    expect(await ok(edit(post, { visibility: 'bonds' }))).toEqual({ ...post, revision: 2 });
+    release();
+    expect(await refusal(publish)).toBe('409 post_changed');
+  });
+
   test('changes the given fields and no others', async () => {
     const post = await ada.savePost({ notes: 'Two eggs' });
     expect(await ok(edit(post, { notes: 'Two eggs', ...ZILKER_PARK }))).toEqual(post);

@@ -64,7 +64,11 @@ export const postSchema = postFieldsSchema
     commentCount: z.int(),
     likedByMe: z.boolean(),
     status: z.enum(['active', 'hidden']),
-    revision: z.int().describe('Starts at 1 and grows by 1 with each edit that changes something.'),
+    revision: z
+      .int()
+      .describe(
+        'Starts at 1. Grows by 1 with each edit that changes something, and with each that asks for bonds or coarse without ifRevision.',
+      ),
     createdAt: timeSchema,
     updatedAt: timeSchema,
   })

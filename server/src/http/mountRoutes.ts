@@ -1,12 +1,32 @@
+import { type Endpoint, inMegabytes, LIMITS } from '@nestwick/contract';
 import express, { type IRouter, type RequestHandler } from 'express';
 import { admit } from '../auth/admit';
 import type { Context } from '../parts';
 import { parseOrRefuse } from './parse';
 import { rateLimiter } from './rateLimiter';
+import { refuse } from './refusal';
 import type { Route } from './route';
 
+const JSON_BYTES = 100 * 1024;
+// A clip, its poster and the form around them.
+const FORM_BYTES = LIMITS.videoBytes + LIMITS.photoBytes + JSON_BYTES;
+const FORM_TOO_LARGE = {
+  field: 'file',
+  message: `A photo can be at most ${inMegabytes(LIMITS.photoBytes)} MB, and a video ${inMegabytes(LIMITS.videoBytes)} MB.`,
+};
+
+/** The body's readers hold to their limits too, but answer only once all of it has arrived. */
+const checkStatedLength =
+  ({ form }: Endpoint): RequestHandler =>
+  (request, _response, next) => {
+    if (Number(request.headers['content-length']) > (form ? FORM_BYTES : JSON_BYTES)) {
+      refuse('bodyTooLarge', form && FORM_TOO_LARGE);
+    }
+    next();
+  };
+
 // Whatever the content type says: a PATCH sent without one must not pass as "change nothing".
-const readJson = express.json({ limit: '100kb', type: () => true });
+const readJson = express.json({ limit: JSON_BYTES, type: () => true });
 
 const answerWith =
   ({ endpoint, answer }: Route): RequestHandler =>
@@ -34,6 +54,7 @@ export function mountRoutes(router: IRouter, context: Context, routes: Route[]) 
     router[endpoint.method](endpoint.path, [
       ...(endpoint.access === 'public' ? [] : [admit(context, endpoint.access)]),
       ...rateLimiter(context.rateLimits, endpoint),
+      ...(endpoint.body || endpoint.form ? [checkStatedLength(endpoint)] : []),
       ...(endpoint.body ? [readJson] : []),
       answerWith(route),
     ]);

@@ -10,6 +10,12 @@ export interface PostRecord extends Entry, Whereabouts {
   videoSeconds: number | null;
 }
 
+interface OwnPostRow extends Omit<Entry, 'observedAt'>, Whereabouts {
+  observedAt: Date;
+  updatedAt: Date;
+  revision: number;
+}
+
 export const findVisiblePost = (db: Database, viewerId: string, id: string) =>
   firstRow<PostRow>(db, `${SELECT_VISIBLE_POSTS} WHERE p.id = $2`, [viewerId, id]);
 
@@ -28,10 +34,11 @@ export const listJournal = (db: Database, viewerId: string, ownerId: string, str
   );
 
 export const findOwnPost = (db: Database, ownerId: string, id: string) =>
-  firstRow<Omit<Entry, 'observedAt'> & Whereabouts & { observedAt: Date; revision: number }>(
+  firstRow<OwnPostRow>(
     db,
     `SELECT kind, species, notes, visibility, coarse_public AS "coarsePublic", lat, lng,
-       observed_at AS "observedAt", photo_key AS "photoKey", video_key AS "videoKey", revision,
+       observed_at AS "observedAt", photo_key AS "photoKey", video_key AS "videoKey",
+       revision, updated_at AS "updatedAt",
        json_build_object('city', city, 'state', state, 'timeZone', time_zone) AS own,
        json_build_object('city', shared_city, 'state', shared_state, 'timeZone', shared_time_zone)
          AS shared

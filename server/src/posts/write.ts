@@ -70,15 +70,20 @@ export async function editPost(
   id: string,
   { ifRevision, ...changes }: PostChanges,
 ): Promise<boolean> {
+  // Even where it changes nothing this takes a revision, to stop a publish still on its way.
+  const withdraws =
+    ifRevision === undefined && (changes.visibility === 'bonds' || changes.coarsePublic === true);
+
   // Nothing is locked while the geocoder works, so an edit that another overtakes starts again.
   for (;;) {
     const stored = await findOwnPost(context.pool, ownerId, id);
     if (!stored) return false;
 
-    const { revision, own, shared, observedAt, ...fields } = stored;
+    const { revision, own, shared, observedAt, updatedAt, ...fields } = stored;
     const earlier = { ...fields, observedAt: observedAt.toISOString() };
     const entry = editedEntry(earlier, changes, context.now());
-    if (!differs(entry, earlier)) return true;
+    const isChanged = differs(entry, earlier);
+    if (!isChanged && !withdraws) return true;
     if (ifRevision !== undefined && ifRevision !== revision) refuse('postChanged');
 
     const whereabouts = await findWhereabouts(context, entry, { ...earlier, own, shared });
@@ -88,7 +93,7 @@ export async function editPost(
 
       const media = await attachMedia(db, ownerId, entry);
       const post = { id, ownerId, ...entry, ...whereabouts, ...media };
-      return rewritePost(db, post, revision, context.now());
+      return rewritePost(db, post, revision, isChanged ? context.now() : updatedAt);
     });
     if (written) return true;
   }
