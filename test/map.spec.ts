@@ -50,7 +50,10 @@ test('the map opens where the watcher stands, filters its pins and lists them', 
   await page.getByRole('checkbox', { name: 'Nests' }).click();
   await expect(sheetHeader(page)).toContainText('No posts');
 
-  await sheetHeader(page).click();
+  await sheetHeader(page).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 300, { steps: 8 });
+  await page.mouse.up();
   await expect(text(page, 'All quiet here')).toBeInViewport();
   await page.getByRole('checkbox', { name: 'Nests' }).click();
   await expect(card(page, 'Barred Owl')).toBeInViewport();
@@ -134,7 +137,7 @@ test('a failed load says so, and can be tried again', async ({ server, openApp }
   const error = { code: 'server_fault', message: 'Something went wrong.' };
   await page.route(asksForMarkers, (route) => route.fulfill({ status: 500, json: { error } }));
   await searchFor(page, '41.63, -70.62');
-  await expect(page.getByRole('alert')).toContainText('Couldn’t load the posts here');
+  await expect(page.getByRole('alert')).toContainText('Couldn’t load the pins');
   await expect(sheetHeader(page)).not.toContainText('No posts');
 
   await page.unroute(asksForMarkers);

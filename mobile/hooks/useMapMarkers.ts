@@ -5,12 +5,12 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
 import { JOURNAL_KEY, postKeys } from '@/lib/cache/postCache';
 import { itemsOf, queryClient } from '@/lib/cache/queryClient';
-import { knownMarkers, type QueuedPin, type Snapshot } from '@/lib/map/knownMarkers';
+import { knownMarkers, type Snapshot } from '@/lib/map/knownMarkers';
 import { snapshotQuery } from '@/lib/map/mapQueries';
 import { boundsOf } from '@/lib/map/mercator';
-import { shownPost } from '@/lib/posts/shownPost';
+import { toQueuedPin } from '@/lib/map/queuedPins';
 import type { Camera, Size } from '@/services/device/mapView';
-import { useOutbox, type Queued } from '@/stores/outbox';
+import { useOutbox } from '@/stores/outbox';
 import { useMe } from '@/stores/session';
 import { useJournal } from './useJournal';
 
@@ -37,12 +37,6 @@ const confirmedAt = ({ id }: Pin) =>
       (key) => queryClient.getQueryState(key)?.dataUpdatedAt ?? 0,
     ),
   );
-
-const toQueuedPin = (queued: Queued): QueuedPin => ({
-  id: queued.base.id,
-  before: queued.onServer === 'yes' ? queued.base : null,
-  after: queued.action === 'save' ? shownPost(queued) : null,
-});
 
 /** The markers of a view: at once from what the device holds, and then as the server has them. */
 export function useMapMarkers(camera: Camera, size: Size, filter: MapFilter) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { boundsOfFlock, gatherFlocks } from '@/lib/map/flocks';
-import { countIn, knownMarkers } from '@/lib/map/knownMarkers';
+import { countIn, knownMarkers, recounted } from '@/lib/map/knownMarkers';
 import { boundsOf, contains, offsetOf, pointAt } from '@/lib/map/mercator';
 
 const EVERYONE = { from: 'everyone' };
@@ -105,6 +105,14 @@ describe('the upload queue', () => {
     const queue = [{ id: 'wren', before: wren, after: own('wren', 8) }];
     const snapshots = [snapshot({ clusters: [cluster(5, 2, 4)] })];
     expect(shown({ snapshots, journal: [wren], queue })).toEqual([4, 'wren waiting at 8']);
+  });
+
+  test('an uploaded move keeps both clusters right until the map reloads', () => {
+    const before = snapshot({ clusters: [cluster(5, 2, 4), cluster(2, 7, 9)] });
+    const moved = { id: 'wren', before: wren, after: own('wren', 8) };
+    expect(shown({ snapshots: [recounted(before, moved)] })).toEqual([4, 3]);
+    expect(recounted(before, { ...moved, after: wren })).toBeUndefined();
+    expect(recounted({ ...before, filter: { from: 'bonds' } }, moved)).toBeUndefined();
   });
 
   test('a queued delete removes a pin, and leaves the other of a pair as a pin', () => {

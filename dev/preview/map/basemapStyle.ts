@@ -13,7 +13,7 @@ import { DEEPEST_TILE, TILE_FOLDER } from '../../basemap/tiles';
 export const LAND = '#EFF2E1';
 export const MAP_FONT = [fonts.regular];
 
-const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
+export const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
 
 // Shores are good to a few hundred metres, so water pales where that would mislead.

@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
-import { LAND, MAP_FONT } from './basemapStyle';
+import { byZoom, LAND, MAP_FONT } from './basemapStyle';
 
 const FIRST_ZOOM = 11;
 const STEPS = [0.05, 0.02, 0.01, 0.005, 0.002, 0.001, 0.0005, 0.0002, 0.0001];
@@ -60,7 +60,12 @@ export function addCoordinateGrid(map: MapLibre) {
       filter: ['has', 'isFine'],
       paint: {
         'line-color': '#7C7358',
-        'line-opacity': ['case', ['get', 'isFine'], 0.09, 0.3],
+        'line-opacity': byZoom(12, ['case', ['get', 'isFine'], 0, 0.16], 14, [
+          'case',
+          ['get', 'isFine'],
+          0.09,
+          0.3,
+        ]),
       },
     },
     'seaNames',
@@ -78,7 +83,11 @@ export function addCoordinateGrid(map: MapLibre) {
         'text-rotate': ['get', 'turn'],
         'text-offset': [0, -0.8],
       },
-      paint: { 'text-color': '#7C7358', 'text-halo-color': LAND, 'text-halo-width': 1 },
+      paint: {
+        'text-color': byZoom(12, '#A39C85', 14, '#7C7358'),
+        'text-halo-color': LAND,
+        'text-halo-width': 1,
+      },
     },
     'seaNames',
   );

@@ -11,7 +11,7 @@ import { useOffline } from '@/stores/connection';
 import { radius, scaledStyles, shadows, space } from '@/theme';
 import { FilterChips } from './FilterChips';
 import { MapNotice } from './MapNotice';
-import { SHEET_PEEK } from './PostsSheet';
+import { SHEET_PEEK } from './SheetHeader';
 
 interface Props {
   pilot: MapPilot;
@@ -35,7 +35,7 @@ export function BrowseControls({ pilot, query, filter, onFilter, children }: Pro
           <View style={styles.failure}>
             <MapNotice
               tone="danger"
-              text="Couldn’t load the posts here"
+              text="Couldn’t load the pins"
               action={{ label: 'Try again', onPress: query.refetch }}
             />
           </View>

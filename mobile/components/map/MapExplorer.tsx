@@ -9,6 +9,7 @@ import { countIn, OWN_POSTS } from '@/lib/map/knownMarkers';
 import { continentalCamera, createMapPilot } from '@/lib/map/mapPilot';
 import { boundsOf } from '@/lib/map/mercator';
 import { openFlock } from '@/lib/map/openFlock';
+import { recountAfterUploads } from '@/lib/map/queuedPins';
 import { openPost } from '@/lib/navigation';
 import { startNewPost } from '@/lib/posts/editing';
 import type { Size } from '@/services/device/mapView';
@@ -17,7 +18,8 @@ import { BrowseControls } from './BrowseControls';
 import { MapButtons } from './MapButtons';
 import { PilotedMap } from './PilotedMap';
 import { PinDropControls } from './PinDropControls';
-import { PostsSheet, SHEET_PEEK, type Listing } from './PostsSheet';
+import { PostsSheet, type Listing } from './PostsSheet';
+import { SHEET_PEEK } from './SheetHeader';
 
 interface Props {
   size: Size;
@@ -41,6 +43,7 @@ export function MapExplorer({ size }: Props) {
   const [cardHeight, setCardHeight] = useState(0);
   const { markers, query } = useMapMarkers(resting, size, placing ? OWN_POSTS : filter);
   useBackButton(placing, pilot.cancelPlacing);
+  useEffect(() => recountAfterUploads(), []);
 
   useEffect(() => {
     if (resting !== pilot.store.getInitialState().resting)
@@ -54,6 +57,11 @@ export function MapExplorer({ size }: Props) {
     },
     [filter, pilot],
   );
+
+  function changeFilter(next: MapFilter) {
+    setFilter(next);
+    setStack(null);
+  }
 
   async function writePostAt(point: Point) {
     await startNewPost(point);
@@ -85,7 +93,7 @@ export function MapExplorer({ size }: Props) {
           onCover={setCardHeight}
         />
       ) : (
-        <BrowseControls pilot={pilot} query={query} filter={filter} onFilter={setFilter}>
+        <BrowseControls pilot={pilot} query={query} filter={filter} onFilter={changeFilter}>
           <PostsSheet
             camera={resting}
             inView={inView}

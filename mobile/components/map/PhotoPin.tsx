@@ -36,7 +36,13 @@ export const PhotoPin = memo(function PhotoPin({ kind, visibility, thumbUrl, isW
       </Svg>
       <View style={styles.photo}>
         <KindIcon color={ring} />
-        {thumbUrl && <Image alt="" source={mediaUri(thumbUrl)} style={StyleSheet.absoluteFill} />}
+        {thumbUrl && (
+          <Image
+            accessibilityLabel=""
+            source={mediaUri(thumbUrl)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       <View style={[styles.badge, styles.right, { backgroundColor: ring }]}>
         <VisibilityIcon size={12} color={colors.surface} />

@@ -15,7 +15,7 @@ export function PostsInList({ bounds, filter }: Props) {
   return (
     <PagedList
       query={query}
-      subject="the posts here"
+      subject={posts.length > 0 ? 'the rest' : 'the posts here'}
       data={posts}
       keyExtractor={idOf}
       renderItem={renderCard}

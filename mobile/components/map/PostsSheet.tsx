@@ -1,19 +1,16 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { Bounds, MapFilter } from '@nestwick/contract';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { ChevronIcon } from '@/assets/icon/common/ChevronIcon';
-import { PinIcon } from '@/assets/icon/post/PinIcon';
-import { GrabBar } from '@/components/common/GrabBar';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { SheetBackground } from '@/components/common/SheetBackground';
-import { Tappable } from '@/components/common/Tappable';
-import { Text } from '@/components/common/Text';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useViewName } from '@/hooks/useViewName';
 import { formatCount } from '@/lib/format';
 import type { Camera } from '@/services/device/mapView';
-import { colors, motion, scaledStyles, space } from '@/theme';
+import { motion } from '@/theme';
 import { PostsInList } from './PostsInList';
+import { SHEET_PEEK, SheetHeader } from './SheetHeader';
 
 export interface Listing {
   bounds: Bounds;
@@ -32,7 +29,6 @@ interface Props {
   onClosed: () => void;
 }
 
-export const SHEET_PEEK = 60;
 const SNAP_POINTS = [SHEET_PEEK, '78%'];
 const TIMING = { duration: motion.sheet };
 
@@ -42,7 +38,6 @@ function summarize({ count, isRough }: Listing, isKnown: boolean) {
 }
 
 export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }: Props) {
-  const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const [isOpen, setOpen] = useState(false);
   const open = () => sheet.current?.expand();
@@ -54,13 +49,20 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
 
   const place = useViewName(camera);
   const listing = stack ?? inView;
-  const title = stack ? 'At this spot' : place;
-  const summary = summarize(listing, isKnown);
 
-  function settle(index: number) {
-    setOpen(index > 0);
-    if (index === 0) onClosed();
+  function follow(isRaised: boolean) {
+    setOpen(isRaised);
+    if (!isRaised) onClosed();
   }
+
+  // By position, because onChange says nothing of a move that is turned back halfway.
+  const openness = useSharedValue(0);
+  useAnimatedReaction(
+    () => openness.get() > 0.01,
+    (isRaised, wasRaised) => {
+      if (isRaised !== !!wasRaised) scheduleOnRN(follow, isRaised);
+    },
+  );
 
   return (
     <BottomSheet
@@ -74,45 +76,16 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
       animationConfigs={TIMING}
       backgroundComponent={SheetBackground}
       handleComponent={null}
-      onAnimate={(_from, to) => to > 0 && setOpen(true)}
-      onChange={settle}
+      animatedIndex={openness}
     >
-      <Tappable
-        aria-label={['List of posts', title, summary].filter(Boolean).join(', ')}
-        aria-expanded={isOpen}
+      <SheetHeader
+        title={stack ? 'At this spot' : place}
+        summary={summarize(listing, isKnown)}
+        isOpen={isOpen}
         onPress={isOpen ? close : open}
-        style={styles.header}
-      >
-        <GrabBar />
-        <View style={styles.line}>
-          <PinIcon size={20} color={colors.amberInk} fill={colors.amber} />
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-            {summary}
-          </Text>
-          <View style={isOpen ? styles.down : styles.up}>
-            <ChevronIcon size={18} color={colors.muted} />
-          </View>
-        </View>
-      </Tappable>
+      />
       {/* Only while raised, so that panning loads no list. */}
       {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
     </BottomSheet>
   );
 }
-
-const useStyles = scaledStyles(({ size }) => ({
-  header: { height: SHEET_PEEK },
-  line: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: size(6),
-    paddingHorizontal: size(space.gutter - 4),
-  },
-  title: { flex: 1 },
-  up: { transform: [{ rotate: '-90deg' }] },
-  down: { transform: [{ rotate: '90deg' }] },
-}));

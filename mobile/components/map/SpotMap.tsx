@@ -18,7 +18,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const EXACT_ZOOM = 11;
+const EXACT_ZOOM = 12;
 
 /** A small still map of one post's place. */
 export function SpotMap({ style, ...spot }: Props) {
@@ -66,7 +66,7 @@ function MeasuredMap({
     id: 'spot',
     point: { lat, lng },
     label: 'Exact spot',
-    view: <Image alt="" source={PIN_IMAGES[visibility]} style={PIN_IMAGE_SIZE} />,
+    view: <Image accessibilityLabel="" source={PIN_IMAGES[visibility]} style={PIN_IMAGE_SIZE} />,
     size: PIN_IMAGE_SIZE,
     anchor: 'bottom',
     layer: 1,

@@ -153,3 +153,16 @@ export function countIn(bounds: Bounds, { pins, waiting, clusters }: ShownMarker
     isRough: clusters.some(liesAcross),
   };
 }
+
+/** The snapshot after a change of the watcher's own, or undefined if no count changes. */
+export function recounted(snapshot: Snapshot, { before, after }: QueuedPin): Snapshot | undefined {
+  const share = (post: Pin | null, cell: Bounds) =>
+    Number(!!post && contains(cell, post) && passes(post, snapshot.filter, post.ownerId));
+  const gain = ({ cell }: CellCluster) => share(after, cell) - share(before, cell);
+  if (!snapshot.clusters.some(gain)) return undefined;
+  const clusters = snapshot.clusters.map((cluster) => ({
+    ...cluster,
+    count: cluster.count + gain(cluster),
+  }));
+  return { ...snapshot, clusters };
+}
