@@ -2,7 +2,7 @@ import { lettersAfter, rangeEqualTo, rangeStartingWith, type Range } from './sor
 
 export interface Match<Item> {
   item: Item;
-  /** How well the text fits one of the item's names: a sum of `FIT`. */
+  /** How well the text fits one of the item's names, from `FIT`. */
   fit: number;
   /** It fits only if the text has a typo. */
   isGuess: boolean;

@@ -42,18 +42,13 @@ export function SpeciesFinder({ initialText, onChoose }: Props) {
     if (meant) onChoose(meant.name);
   }
 
-  const empty = text ? (
+  const empty = (
     <Placeholder
       title="No bird by that name"
       text="Check the spelling, or keep it as you typed it."
     >
       <Button label={UNKNOWN_BIRD} look="outline" small onPress={() => onChoose(UNKNOWN_BIRD)} />
     </Placeholder>
-  ) : (
-    <Placeholder
-      title="Start typing"
-      text="A common name, a scientific name or a banding code such as EABL will find it."
-    />
   );
 
   return (
@@ -72,7 +67,7 @@ export function SpeciesFinder({ initialText, onChoose }: Props) {
       <FlatList
         ref={list}
         role="group"
-        aria-label={text ? 'Suggestions' : 'Recent species'}
+        aria-label="Suggestions"
         data={suggestions}
         // By position, so that a keystroke rewrites the rows in view and mounts none.
         keyExtractor={(_, index) => String(index)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ClockIcon } from '@/assets/icon/common/ClockIcon';
 import { Tappable } from '@/components/common/Tappable';
@@ -11,7 +12,7 @@ interface Props {
   onChoose: (name: string) => void;
 }
 
-export function SpeciesRow({
+export const SpeciesRow = memo(function SpeciesRow({
   suggestion: { name, scientificName, code },
   isRecent,
   onChoose,
@@ -31,7 +32,7 @@ export function SpeciesRow({
       </Text>
     </Tappable>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   row: {

@@ -1,14 +1,23 @@
 import { foldWords } from '@nestwick/contract/names';
-import { searchSpecies, speciesNamed, type Species } from '@nestwick/contract/species';
+import { allSpecies, searchSpecies, speciesNamed, type Species } from '@nestwick/contract/species';
+import { sortBy } from 'es-toolkit/array';
 
 /** A listed bird, or only a name that the watcher made up. */
 export type Suggestion = Pick<Species, 'name'> & Partial<Species>;
 
 const plain = (text: string) => foldWords(text).join(' ');
 
-/** The recent names while nothing is typed. After that, the ones that match lead. */
+/** Before any typing, the recent names and then the best-known birds. After it, what matches. */
 export function suggestSpecies(text: string, recent: string[]): Suggestion[] {
-  if (!text) return recent.map((name) => speciesNamed(name) ?? { name });
+  if (!text) {
+    const bestKnown = allSpecies().filter(
+      ({ name, familiarity }) => familiarity > 1 && !recent.includes(name),
+    );
+    return [
+      ...recent.map((name) => speciesNamed(name) ?? { name }),
+      ...sortBy(bestKnown, ['name']),
+    ];
+  }
 
   const typed = plain(text) || text;
   const madeUp = recent.filter(

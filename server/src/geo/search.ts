@@ -23,7 +23,7 @@ function matchesOf({ name, states, isStateGuessed }: Reading): Match<Listed>[] {
     ({ kind, state }) => kind !== 'state' && states.includes(state),
   );
   const stateFit = isStateGuessed ? GUESSED_STATE : NAMED_STATE;
-  return matches.map(({ item, fit, isGuess }) => ({ item, fit: fit + stateFit, isGuess }));
+  return matches.map((match) => ({ ...match, fit: match.fit + stateFit }));
 }
 
 /** A ZIP code or its start, alone or ending an address, with or without its four extra digits. */
