@@ -1,7 +1,7 @@
 import type { Post } from '@nestwick/contract';
 import { union } from 'es-toolkit/array';
 import { create } from 'zustand';
-import { type ChangeName, namesIn, type PostEdit } from '@/lib/posts/postEdit';
+import { type ChangeName, namesIn, type PostEdit, privacyOf } from '@/lib/posts/postEdit';
 import { recordStore } from '@/lib/storage/recordStore';
 import type { FileName } from '@/services/device/media';
 
@@ -13,6 +13,8 @@ export interface Queued extends PostEdit {
   mediaKeys: Record<FileName, string>;
   /** Changed since a request went out, so that its success doesn't cover them. */
   editedSinceSent: ChangeName[];
+  /** A request that shows the post more widely has gone out with no reply, so `base` may be wrong. */
+  mayBeExposed?: boolean;
 }
 
 export const {
@@ -65,6 +67,15 @@ export const queueDelete = (post: Post) =>
     ),
   );
 
-/** Gives up a queued edit or deletion of a post that the server has. A new post is deleted instead. */
+/** Gives up the queued edit of a post that the server has, and undoes a publish that may have arrived. */
 export const dropQueuedChanges = (id: string) =>
-  changeQueued(id, (queued) => (queued?.onServer === 'yes' ? undefined : queued));
+  changeQueued(id, (queued) => {
+    if (queued?.onServer !== 'yes') return queued;
+    return queued.mayBeExposed
+      ? {
+          ...queued,
+          changes: privacyOf(queued.base),
+          editedSinceSent: ['visibility', 'coarsePublic'],
+        }
+      : undefined;
+  });

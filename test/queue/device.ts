@@ -4,9 +4,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { vi } from 'vitest';
 import { startSender } from '@/lib/outbox/sender';
 import { blankPost } from '@/lib/posts/blankPost';
+import { lingeringExposure } from '@/lib/posts/shownPost';
 import { provideServices } from '@/services/services';
 import { discardDraft, dropDraftsAlreadyQueued, openDrafts, useDrafts } from '@/stores/drafts';
-import { openOutbox, queueDelete, queueSave, useOutbox } from '@/stores/outbox';
+import { dropQueuedChanges, openOutbox, queueDelete, queueSave, useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 import { ZILKER_PARK } from '../../server/test/support';
 import { makePhoto } from '../../server/test/support/media';
@@ -81,6 +82,8 @@ export async function startDevice(server, watcher) {
     fateOf: (_request) => FATES.delivered,
     recheckPremium: async () => false,
     drafts: useDrafts.getState,
+    cancelChanges: dropQueuedChanges,
+    exposureOf: (id) => lingeringExposure(useOutbox.getState()[id]),
 
     async photo(width = 8) {
       const file = randomUUID();

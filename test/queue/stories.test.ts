@@ -147,6 +147,18 @@ test('a retried publish doesn’t undo a hide from another device', async () => 
   expect(device.drafts()[id].refusal.code).toBe('post_changed');
 });
 
+test('cancelling a publish that may have arrived hides the post again, and says so meanwhile', async () => {
+  const id = await uploaded();
+  device.fateOf = () => (sent('patch /posts') === 1 ? FATES.replyLost : FATES.dropped);
+  await device.edit(id, { visibility: 'public', coarsePublic: true });
+  await device.runUntil(() => sent('patch /posts') >= 2);
+  await device.cancelChanges(id);
+  expect(device.exposureOf(id)).toBe('May still be public');
+  await mendNetworkAndDrain();
+
+  expect(await journal()).toMatchObject([{ visibility: 'bonds' }]);
+});
+
 test('a photo that the server cleaned away while its post waited is sent again', async () => {
   only('post /posts', FATES.dropped);
   await device.save();

@@ -1,6 +1,7 @@
 import { type NewPost, type Post, type PostChanges, postFieldsSchema } from '@nestwick/contract';
 import { pick } from 'es-toolkit/object';
 import type { Queued } from '@/stores/outbox';
+import { privacyOf } from '../posts/postEdit';
 
 const FIELD_NAMES = postFieldsSchema.keyof().options;
 const CONTENT_NAMES = [...FIELD_NAMES, 'photoKey', 'videoKey'] as const;
@@ -14,16 +15,17 @@ export function nextUpload({ action, changes: { photo, video }, mediaKeys }: Que
 }
 
 /** The part of an edit that shows the post to fewer people, or less exactly. */
-export function hidingPart({ base, changes }: Queued): PostChanges | null {
-  const part = {
-    ...(changes.visibility === 'bonds' &&
-      base.visibility === 'public' && { visibility: changes.visibility }),
-    ...(changes.coarsePublic &&
-      !base.coarsePublic &&
-      base.visibility === 'public' && { coarsePublic: true }),
-  };
-  return Object.keys(part).length > 0 ? part : null;
+export function hidingPart({ base, changes, mayBeExposed }: Queued): PostChanges | null {
+  const part = privacyOf(changes);
+  const hides = part.visibility
+    ? base.visibility === 'public' || mayBeExposed
+    : part.coarsePublic && base.visibility === 'public' && (!base.coarsePublic || mayBeExposed);
+  return hides ? part : null;
 }
+
+export const widens = ({ base, changes }: Queued) =>
+  (changes.visibility === 'public' && base.visibility === 'bonds') ||
+  (changes.coarsePublic === false && base.coarsePublic);
 
 function mediaKeysOf({ changes: { photo, video }, mediaKeys }: Queued) {
   return {

@@ -3,8 +3,9 @@ import { pick } from 'es-toolkit/object';
 import { hasCode } from '@/services/api/apiError';
 import { createPost, deletePost, getPost, updatePost } from '@/services/api/posts';
 import { changeQueued, type Queued } from '@/stores/outbox';
+import { netChanges } from '../posts/editorRules';
 import { namesIn } from '../posts/postEdit';
-import { creationOf, followsFrom, hidingPart, nextUpload, updateOf } from './plan';
+import { creationOf, followsFrom, hidingPart, nextUpload, updateOf, widens } from './plan';
 import type { Sending } from './sending';
 
 type Write = (queued: Queued, sending: Sending) => Promise<void>;
@@ -39,10 +40,13 @@ const hide: Write = async (queued, { signal, onSaved }) => {
   const part = { ...hidingPart(queued) };
   const post = await updatePost(queued.base.id, part, signal);
   onSaved(post);
-  await changeQueued(
-    post.id,
-    (current) => current && { ...current, base: baseAfter(current, part, post) },
-  );
+  await changeQueued(post.id, (current) => {
+    if (current?.action !== 'save') return current;
+    const isAllDone = namesIn(netChanges(post, current.changes)).length === 0;
+    return isAllDone
+      ? undefined
+      : { ...current, base: baseAfter(current, part, post), mayBeExposed: false };
+  });
 };
 
 /** If the post did arrive, its later edits can go as edits, those that hide it first. */
@@ -59,8 +63,9 @@ const create: Write = async (queued, sending) => {
 };
 
 const update: Write = async (queued, sending) => {
-  if (!(await markSent(queued, { editedSinceSent: [] }))) return;
   const body = updateOf(queued);
+  const mayBeExposed = queued.mayBeExposed || widens(queued);
+  if (!(await markSent(queued, { editedSinceSent: [], mayBeExposed }))) return;
   const post = await updatePost(queued.base.id, body, sending.signal);
   await settle(post, sending, (current) => baseAfter(current, body, post));
 };
@@ -88,7 +93,7 @@ async function settle(post: Post, { onSaved }: Sending, baseFor: (current: Queue
     if (current?.action !== 'save') return current;
     const changes = pick(current.changes, current.editedSinceSent);
     return namesIn(changes).length > 0
-      ? { ...current, onServer: 'yes', base: baseFor(current), changes }
+      ? { ...current, onServer: 'yes', base: baseFor(current), changes, mayBeExposed: false }
       : undefined;
   });
 }

@@ -23,6 +23,12 @@ export interface PostEdit {
 
 export const namesIn = (changes: Changes) => Object.keys(changes) as ChangeName[];
 
+/** Those of the two sharing choices that keep something back. */
+export const privacyOf = ({ visibility, coarsePublic }: Partial<PostFields>) => ({
+  ...(visibility === 'bonds' && { visibility }),
+  ...(coarsePublic && { coarsePublic }),
+});
+
 /** The post as it will be once the server has these changes. */
 export function withChanges(post: Post, { photo, video, ...fields }: Changes): Post {
   const uriOf = (name?: string | null) => (name ? services().files.uriOf(name) : null);

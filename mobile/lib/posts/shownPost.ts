@@ -7,7 +7,14 @@ export const shownPost = (queued: Queued, onServer?: Post) =>
   withChanges(onServer ?? queued.base, queued.changes);
 
 /** What the world can still see of a post while the change that would hide it waits. */
-export function lingeringExposure({ action, base, changes, onServer, editedSinceSent }: Queued) {
+export function lingeringExposure({
+  action,
+  base,
+  changes,
+  onServer,
+  editedSinceSent,
+  mayBeExposed,
+}: Queued) {
   if (onServer === 'unknown') {
     // Who sees it was changed after a request went out, so that request may have said otherwise.
     const unsure = editedSinceSent.includes('visibility');
@@ -16,7 +23,11 @@ export function lingeringExposure({ action, base, changes, onServer, editedSince
       ? 'May still be public'
       : null;
   }
-  if (base.visibility !== 'public' || base.status === 'hidden') return null;
-  if (action === 'delete' || changes.visibility === 'bonds') return 'Still public';
-  return changes.coarsePublic && !base.coarsePublic ? 'Still exact' : null;
+  const hides = action === 'delete' || changes.visibility === 'bonds';
+  if (base.status === 'hidden') return null;
+  if (base.visibility === 'bonds') return hides && mayBeExposed ? 'May still be public' : null;
+  if (hides) return 'Still public';
+  if (!changes.coarsePublic) return null;
+  if (!base.coarsePublic) return 'Still exact';
+  return mayBeExposed ? 'May still be exact' : null;
 }
