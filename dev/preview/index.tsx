@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './dragIsNoClick';
 import './page.css';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';

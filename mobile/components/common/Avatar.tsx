@@ -30,7 +30,7 @@ export function Avatar({ profile: { displayName, photoUrl }, size }: Props) {
       )}
       {photoUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={pictureSource(photoUrl)}
           recyclingKey={displayName}
           style={StyleSheet.absoluteFill}

@@ -31,10 +31,14 @@ export function DetailPhoto({ photoUrl, thumbUrl, species }: Props) {
         {failed && <PaleBird size={112} />}
         {/* The list has already cached the thumbnail, so it shows at once, and offline too. */}
         {thumbUrl && thumbUrl !== photoUrl && (
-          <Image alt="" source={pictureSource(thumbUrl)} style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={pictureSource(thumbUrl)}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         <Image
-          alt=""
+          accessibilityLabel=""
           source={pictureSource(photoUrl)}
           onLoad={({ source }) =>
             setAspectRatio(clamp(source.width / source.height, TALLEST, WIDEST))

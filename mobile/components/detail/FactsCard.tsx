@@ -43,7 +43,8 @@ export function FactsCard({ post, isMine }: Props) {
         value={formatPinTime(post.observedAt, post.timeZone)}
         details={[
           post.revision > 0 && `Posted ${formatMoment(post.createdAt, post.timeZone)}`,
-          post.revision > 1 && `Edited ${formatMoment(post.updatedAt, post.timeZone)}`,
+          post.updatedAt !== post.createdAt &&
+            `Edited ${formatMoment(post.updatedAt, post.timeZone)}`,
         ]}
       />
     </Card>

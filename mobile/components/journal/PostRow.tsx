@@ -36,14 +36,14 @@ export const PostRow = memo(function PostRow({ post, queued, onMenu }: Props) {
           <RowSummary
             post={post}
             badges={<StatusBadges post={post} />}
-            onPress={() => direction || openPost(post.id)}
+            onPress={() => openPost(post.id)}
           />
           {!leaving && (
             <IconButton
               icon={DotsIcon}
               color="muted"
               label={`Actions for ${post.species}`}
-              onPress={() => direction || onMenu(post)}
+              onPress={() => onMenu(post)}
               style={styles.menu}
             />
           )}

@@ -19,7 +19,7 @@ export function Thumbnail({ post }: Props) {
       <Glyph size={32} color={colors.sky} />
       {post.thumbUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={pictureSource(post.thumbUrl)}
           recyclingKey={post.id}
           style={StyleSheet.absoluteFill}
