@@ -1,4 +1,5 @@
 import { type Endpoint, inMegabytes, LIMITS } from '@nestwick/contract';
+import compression from 'compression';
 import express, { type IRouter, type RequestHandler } from 'express';
 import { admit } from '../auth/admit';
 import type { Context } from '../parts';
@@ -28,6 +29,9 @@ const checkStatedLength =
 // Whatever the content type says: a PATCH sent without one must not pass as "change nothing".
 const readJson = express.json({ limit: JSON_BYTES, type: () => true });
 
+// A smaller reply fits TCP's first flight, so packing it would save a weak signal no round trip.
+const packLargeReplies = compression({ threshold: '14kb', level: 1 });
+
 const answerWith =
   ({ endpoint, answer }: Route): RequestHandler =>
   async (request, response) => {
@@ -56,6 +60,7 @@ export function mountRoutes(router: IRouter, context: Context, routes: Route[]) 
       ...rateLimiter(context.rateLimits, endpoint),
       ...(endpoint.body || endpoint.form ? [checkStatedLength(endpoint)] : []),
       ...(endpoint.body ? [readJson] : []),
+      ...(endpoint.query && endpoint.response ? [packLargeReplies] : []),
       answerWith(route),
     ]);
   }
