@@ -45,6 +45,12 @@ describe('a clip is refused', () => {
     expect(reply).toMatchObject({ status: 400, body: { error: { field: 'trimStart' } } });
   });
 
+  test('when the nearest cut would miss the chosen moment', async () => {
+    const oneKeyFrame = await makeClip({ seconds: 80, keyFrameSeconds: 80 });
+    const { body } = await upload(watcher, oneKeyFrame, { trimStart: 40 });
+    expect(body.error.message).toMatch(/can’t be cut near that moment/);
+  });
+
   test('when its poster is no photo', async () => {
     const clip = await makeClip();
     for (const poster of [clip, (await makePhoto()).subarray(0, 40)]) {
@@ -80,6 +86,16 @@ describe('a clip', () => {
     expectBareFastStartMp4(mp4);
     expect(mp4.includes('Barn owls')).toBe(false);
     expect(await describeClip(mp4)).toEqual(await describeClip(clip));
+  });
+
+  test.each([64, 263, 700])('loses a place in a %i-byte note inside its frames', async (size) => {
+    const clip = await makeClip({ seconds: 1, padBytes: 8 * size });
+    const filler = Buffer.of(0, size >> 8, size - 4, 12, 0xff);
+    for (let at; (at = clip.indexOf(filler)) > 0;) clip.write('\x06\x05GPS 30.266962', at + 3);
+    const mp4 = await download((await postWith(watcher, clip)).videoUrl);
+
+    expect(clip.includes('30.266962')).toBe(true);
+    expect(mp4.includes('30.266962')).toBe(false);
   });
 
   test('may be silent', async () => {

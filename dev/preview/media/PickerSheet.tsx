@@ -34,7 +34,7 @@ export function PickerSheet() {
             onPress={() => answer(readAsset(file))}
             style={styles.sample}
           >
-            <Image alt="" source={uriOfAsset(picture)} style={styles.picture} />
+            <Image accessibilityLabel="" source={uriOfAsset(picture)} style={styles.picture} />
             <Text variant="captionStrong" centered>
               {name}
             </Text>

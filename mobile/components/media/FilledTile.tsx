@@ -26,7 +26,13 @@ export function FilledTile({ noun, uri, seconds, onReplace, onRemove }: Props) {
         onPress={() => onReplace()}
         style={[tile, styles.picture]}
       >
-        {!!uri && <Image alt="" source={pictureSource(uri)} style={StyleSheet.absoluteFill} />}
+        {!!uri && (
+          <Image
+            accessibilityLabel=""
+            source={pictureSource(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {!!seconds && (
           <View style={styles.length}>
             <ClipIcon size={14} color={colors.surface} />

@@ -43,7 +43,7 @@ export function Filmstrip({ clip, start, onMove }: Props) {
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
         {frames.map((uri, index) => (
           <View key={index} style={styles.picture}>
-            {uri !== null && <Image alt="" source={uri} style={styles.picture} />}
+            {uri !== null && <Image accessibilityLabel="" source={uri} style={styles.picture} />}
           </View>
         ))}
       </View>

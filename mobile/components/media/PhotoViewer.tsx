@@ -9,7 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Overlay } from '@/components/common/Overlay';
 import { Text } from '@/components/common/Text';
 import { pictureSource } from '@/lib/mediaUri';
-import { colors, space } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 interface Props {
   uri: string;
@@ -28,7 +28,7 @@ export function PhotoViewer({ uri, onClose }: Props) {
       <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.stage}>
         <ResumableZoom extendGestures maxScale={MOST_ZOOM}>
           <Image
-            alt="The post’s photo"
+            accessibilityLabel="The post’s photo"
             source={pictureSource(uri)}
             contentFit="contain"
             allowDownscaling={false}
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: 12,
     paddingVertical: 4,
-    borderRadius: 13,
+    borderRadius: radius.small,
     overflow: 'hidden',
     backgroundColor: colors.black,
   },

@@ -48,8 +48,14 @@ export async function insertMedia(
   return row?.key;
 }
 
-export async function setSeconds(db: Database, key: string, seconds: number) {
-  await rows(db, 'UPDATE media SET seconds = $2 WHERE key = $1', [key, seconds]);
+/** False if the account was deleted during the conversion. */
+export async function finishMedia(db: Database, key: string, seconds: number | null) {
+  const finished = await rows(
+    db,
+    'UPDATE media SET seconds = $2 WHERE key = $1 AND owner_id IS NOT NULL RETURNING key',
+    [key, seconds],
+  );
+  return finished.length > 0;
 }
 
 export async function isInUse(db: Database, key: string) {

@@ -5,7 +5,7 @@ import type { Parts } from '../parts';
 import type { Originals } from './convert/task';
 import { removeVariants } from './files';
 import { inspect } from './inspect';
-import { deleteMedia, insertMedia, setSeconds } from './queries';
+import { deleteMedia, finishMedia, insertMedia } from './queries';
 import { convertInWorker, inLine } from './workers';
 
 type Storage = Pick<Parts, 'pool' | 'media' | 'now'>;
@@ -19,7 +19,7 @@ async function store(storage: Storage, ownerId: string, originals: Originals): P
     refuse('signedOut');
   try {
     const seconds = await convertInWorker(storage.media, { key, ...originals });
-    if (seconds) await setSeconds(storage.pool, key, seconds);
+    if (!(await finishMedia(storage.pool, key, seconds))) refuse('signedOut');
     return { key, kind };
   } catch (error) {
     await discardMedia(storage, key);

@@ -15,6 +15,7 @@ import {
   QTFF,
 } from 'mediabunny';
 import { shownSeconds } from './boxes';
+import { blankFrameNotes } from './frameNotes';
 import { Unusable } from './task';
 
 // It would write about damaged files between the lines of the structured log.
@@ -49,6 +50,12 @@ async function cutFrom(picture: InputVideoTrack, chosen: number, seconds: number
     verifyKeyPackets: true,
   });
   const start = Math.max(0, keyFrame?.timestamp ?? 0);
+  if (chosen - start > LIMITS.videoSeconds / 2) {
+    throw new Unusable('invalid', {
+      field: 'trimStart',
+      message: 'This clip can’t be cut near that moment. Shorten it in your photo library.',
+    });
+  }
   return { start, end: Math.min(seconds, start + LIMITS.videoSeconds) };
 }
 
@@ -86,7 +93,8 @@ export async function convertClip(bytes: Buffer, trimStart: number) {
   for (const track of output.tracks) delete track.metadata.name;
   await conversion.execute();
 
-  const video = new Uint8Array(output.target.buffer ?? new ArrayBuffer(0));
+  const video = Buffer.from(output.target.buffer ?? new ArrayBuffer(0));
   const copy = await openClip(video);
+  await blankFrameNotes(video, copy.picture);
   return { video, seconds: Math.min(LIMITS.videoSeconds, Math.max(1, Math.round(copy.seconds))) };
 }
