@@ -34,7 +34,11 @@ export function CasePreview({
         </View>
         {!!thumbUrl && (
           <Tappable aria-label="Enlarge the photo" onPress={() => setEnlarged(true)}>
-            <Image alt="" source={pictureSource(thumbUrl)} style={styles.thumbnail} />
+            <Image
+              accessibilityLabel=""
+              source={pictureSource(thumbUrl)}
+              style={styles.thumbnail}
+            />
           </Tappable>
         )}
       </View>
