@@ -42,14 +42,16 @@ describe('refused', () => {
     }
   });
 
-  test('a second ruling, a ruling on nothing, and suspending oneself', async () => {
+  test('a second ruling, a ruling on nothing, and clearing or suspending oneself', async () => {
     const filed = await ok(report(ann, 'post', post));
     const both = await Promise.all(['dismiss', 'hide'].map((it) => rule(moderator, filed, it)));
     expect(both.map(({ status }) => status).sort()).toEqual([204, 409]);
 
     expect(await refusal(rule(moderator, { id: randomUUID() }, 'hide'))).toBe('404 not_found');
     const onModerator = await ok(report(ann, 'profile', moderator));
-    expect(await refusal(rule(moderator, onModerator, 'suspend'))).toBe('403 not_yours');
+    for (const action of ['dismiss', 'hide', 'suspend']) {
+      expect(await refusal(rule(moderator, onModerator, action))).toBe('403 not_yours');
+    }
   });
 });
 

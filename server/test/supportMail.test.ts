@@ -1,33 +1,15 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { createTransport } from 'nodemailer';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { smtpTransport } from '../src/support/smtpTransport';
 import { HOUR, ok, refusal, useTestServer } from './support';
+import { startMailServer } from './support/mailServer';
 import { withoutGazetteer } from './support/social';
 
-const inbox = [];
-
-async function startMailServer(port = 0) {
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const mail = await simpleParser(stream);
-      if (mail.text.includes('looks like spam')) return done(new Error('Rejected'));
-      inbox.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
-      done();
-    },
-  });
-  await once(smtp.listen(port, '127.0.0.1'), 'listening');
-  return { port: smtp.server.address().port, stop: () => new Promise((done) => smtp.close(done)) };
-}
-
 let mailServer = await startMailServer();
+const { inbox } = mailServer;
 const server = useTestServer({
   ...withoutGazetteer,
   mail: {
-    transport: createTransport(`smtp://127.0.0.1:${mailServer.port}`),
+    transport: smtpTransport(mailServer.url),
     from: 'app@example.org',
     supportAddress: 'help@example.org',
   },
@@ -71,7 +53,7 @@ test('a message written while the mail server is down arrives once when it is ba
   await deliver();
   expect(inbox).toEqual([]);
 
-  mailServer = await startMailServer(mailServer.port);
+  mailServer = await startMailServer(mailServer);
   for (let hour = 0; hour < 2; hour++) {
     server.clock.advance(HOUR);
     await deliver();

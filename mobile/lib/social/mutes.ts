@@ -9,7 +9,7 @@ import { BONDS_QUERY, changeBond } from './bonds';
 import { dropFromPages, forgetPostsOf, refresh, socialKeys } from './cache';
 
 const WHAT_MUTING_DOES =
-  'You won’t see their posts or comments, and they aren’t told. You can unmute them in Settings.';
+  'You won’t see their posts or comments, and they aren’t told. Others still see their comments on your posts, so delete any that should go first.';
 const WHAT_A_BOND_KEEPS =
   'You stay bonded, so they will still see your bonds-only posts and their locations.';
 

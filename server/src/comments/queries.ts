@@ -35,9 +35,6 @@ export const selectComments = (
 export const selectComment = (db: Database, viewerId: string, id: string) =>
   firstRow<CommentRow>(db, `${VISIBLE_COMMENTS} WHERE c.id = $2`, [viewerId, id]);
 
-export const isPostVisible = async (db: Database, viewerId: string, postId: string) =>
-  Boolean(await firstRow(db, 'SELECT FROM visible_post($1) WHERE id = $2', [viewerId, postId]));
-
 /** Keeps others from changing the comment until the transaction ends. False if it is gone. */
 export const holdComment = async (db: Database, id: string) =>
   Boolean(await firstRow(db, 'SELECT FROM comment WHERE id = $1 FOR NO KEY UPDATE', [id]));

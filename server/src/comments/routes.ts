@@ -8,12 +8,12 @@ import { route, type Route } from '../http/route';
 import { presentPublicProfile } from '../me/publicProfile';
 import type { Context } from '../parts';
 import { holdVisiblePost } from '../posts/holdVisiblePost';
+import { findVisiblePost } from '../posts/queries';
 import { holdVisibleComment } from './holdVisibleComment';
 import {
   type CommentRow,
   deleteComment,
   insertComment,
-  isPostVisible,
   selectComment,
   selectComments,
 } from './queries';
@@ -54,7 +54,7 @@ export function commentRoutes(context: Context): Route[] {
   return [
     route(endpoints.listComments, async ({ viewer, params, query: { cursor, limit } }) => {
       const after = readCursor(threadKeySchema, cursor) ?? [0, 0];
-      if (!(await isPostVisible(pool, viewer.id, params.id))) refuse('noSuchPost');
+      if (!(await findVisiblePost(pool, viewer.id, params.id))) refuse('noSuchPost');
       const found = await selectComments(pool, viewer.id, params.id, after, limit + 1);
       return toPage(found, limit, ({ sortKey }) => sortKey, present);
     }),

@@ -16,8 +16,8 @@ export async function ruleOnReport(
   // An account is hidden by suspending it.
   const action = asked === 'hide' && targetType === 'profile' ? 'suspend' : asked;
   const isOwn = authorId === moderatorId;
-  if (action === 'suspend' && isOwn) {
-    refuse('notYourMove', { message: 'You can’t suspend your own account.' });
+  if (isOwn && action !== 'hide') {
+    refuse('notYourMove', { message: 'Another moderator has to rule on reports about you.' });
   }
 
   const changed = await transaction(pool, async (db) => {
