@@ -1,9 +1,10 @@
 import type { Receipt } from '@nestwick/contract';
 import type { ProductId } from './catalogue';
 
-export type Phase = 'pending' | 'denied' | 'active' | 'grace' | 'hold' | 'expired' | 'refunded';
+export type Phase =
+  'pending' | 'denied' | 'active' | 'grace' | 'hold' | 'paused' | 'expired' | 'refunded';
 
-const PAID: Phase[] = ['active', 'grace', 'hold', 'expired'];
+const PAID: Phase[] = ['active', 'grace', 'hold', 'paused', 'expired'];
 
 /** What can happen to a purchase, and in which phases. Elsewhere the event changes nothing. */
 const PHASES_BEFORE = {
@@ -16,8 +17,9 @@ const PHASES_BEFORE = {
   change_plan: ['active'],
   grace: ['active'],
   hold: ['active', 'grace'],
-  recover: ['grace', 'hold'],
-  expire: ['active', 'grace', 'hold'],
+  pause: ['active'],
+  recover: ['grace', 'hold', 'paused'],
+  expire: ['active', 'grace', 'hold', 'paused'],
   refund: PAID,
   revoke: PAID,
 } satisfies Record<string, Phase[]>;

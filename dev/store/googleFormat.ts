@@ -1,6 +1,6 @@
 import { createPrivateKey, randomUUID } from 'node:crypto';
 import { SignJWT, type JWTPayload } from 'jose';
-import { APP_ID, CATALOGUE } from './catalogue';
+import { APP_ID, CATALOGUE, timeAfter } from './catalogue';
 import { isUnpaid, type EventType, type Phase } from './events';
 import { graceEnd, type Purchase } from './purchase';
 
@@ -13,6 +13,7 @@ const STATES: Record<Phase, string> = {
   active: 'ACTIVE',
   grace: 'IN_GRACE_PERIOD',
   hold: 'ON_HOLD',
+  paused: 'PAUSED',
   expired: 'EXPIRED',
   refunded: 'EXPIRED',
 };
@@ -27,6 +28,7 @@ const NOTIFICATION_TYPES: Record<EventType, number> = {
   hold: 5,
   grace: 6,
   resume: 7,
+  pause: 10,
   refund: 12,
   revoke: 12,
   expire: 13,
@@ -83,8 +85,23 @@ export function googleResource(purchase: Purchase, token: string) {
     subscriptionState: `SUBSCRIPTION_STATE_${isCancelled ? 'CANCELED' : STATES[purchase.phase]}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${purchase.acknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     startTime: isUnpaid(purchase.phase) ? undefined : timestamp(purchase.signedUpAt),
-    linkedPurchaseToken: purchase.followsLapse ? undefined : previous,
+    linkedPurchaseToken: purchase.origin === 'planChange' ? previous : undefined,
     lineItems: lineItemsOf(purchase),
+    ...(purchase.phase === 'paused' && {
+      pausedStateContext: {
+        autoResumeTime: timestamp(timeAfter(purchase.expiresAt, { unit: 'month', count: 1 })),
+      },
+    }),
+    // The store's own page knows no app account, only the one of the lapsed subscription.
+    ...(purchase.origin === 'storePage' && {
+      externalAccountIdentifiers: undefined,
+      outOfAppPurchaseContext: purchase.acknowledged
+        ? undefined
+        : {
+            expiredExternalAccountIdentifiers: common.externalAccountIdentifiers,
+            expiredPurchaseToken: previous,
+          },
+    }),
   };
 }
 

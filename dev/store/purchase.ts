@@ -8,8 +8,8 @@ export interface Purchase {
   store: Platform;
   /** Newest first. Apple keeps one id for good, and Google issues a token for each sign-up. */
   ids: [string, ...string[]];
-  /** Whether the newest token follows a lapse, where the others follow a change of plan. */
-  followsLapse: boolean;
+  /** How the newest token came about. */
+  origin: 'app' | 'storePage' | 'planChange';
   transactionId: string;
   profileId: string;
   productId: ProductId;
@@ -41,7 +41,7 @@ export function order(
 ): Purchase {
   return {
     ids: [wanted.store === 'apple' ? newTransactionId() : newToken()],
-    followsLapse: false,
+    origin: 'app',
     transactionId: '',
     autoRenew: false,
     inOffer: false,
@@ -51,18 +51,18 @@ export function order(
     purchasedAt: 0,
     expiresAt: 0,
     changedAt: 0,
-    ...(earlier && { ...earlier, ...reissue(earlier, true) }),
+    ...(earlier && { ...earlier, ...reissue(earlier, 'app') }),
     ...wanted,
     nextProductId: wanted.productId,
     phase: 'pending',
   };
 }
 
-function reissue(purchase: Purchase, followsLapse: boolean): Partial<Purchase> {
+function reissue(purchase: Purchase, origin: Purchase['origin']): Partial<Purchase> {
   if (purchase.store === 'apple') return {};
   return {
     ids: [newToken(), ...purchase.ids],
-    followsLapse,
+    origin,
     acknowledged: false,
     signedUpAt: purchase.changedAt,
   };
@@ -103,18 +103,20 @@ const CHANGES: Record<EventType, Change> = {
   renew: (purchase, now) =>
     purchase.phase === 'active'
       ? bill(purchase, purchase.nextProductId, Math.max(purchase.expiresAt, now))
-      : { ...reissue(purchase, true), ...bill(purchase, purchase.productId, now) },
+      : { ...reissue(purchase, 'storePage'), ...bill(purchase, purchase.productId, now) },
   cancel: () => ({ autoRenew: false }),
   resume: () => ({ autoRenew: true }),
   // The longer plan starts at once, and the shorter one at the next renewal.
   change_plan: (purchase, now) => ({
-    ...reissue(purchase, false),
+    ...reissue(purchase, 'planChange'),
     ...(purchase.productId === MONTHLY
       ? bill(purchase, YEARLY, now)
       : { autoRenew: true, nextProductId: purchase.nextProductId === YEARLY ? MONTHLY : YEARLY }),
   }),
   grace: endPeriod('grace', true),
   hold: endPeriod('hold', true),
+  pause: (purchase, now) =>
+    purchase.store === 'google' ? endPeriod('paused', true)(purchase, now) : {},
   recover: (purchase, now) => bill(purchase, purchase.nextProductId, now),
   expire: endPeriod('expired', false),
   refund: takeBack,

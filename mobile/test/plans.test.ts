@@ -31,11 +31,11 @@ test.each([
   ],
   [
     { offer: { kind: 'introductory', price: 1, period: MONTH, payments: 1 } },
-    '$1.00 for the first month, then $5.00 a month from Feb 28, 2027.',
+    '$1.00 until Feb 28, 2027, then $5.00 a month.',
   ],
   [
     { offer: { kind: 'introductory', price: 1, period: MONTH, payments: 3 } },
-    '$1.00 a month for the first 3 months, then $5.00 a month from Apr 30, 2027.',
+    '$1.00 a month until Apr 30, 2027, then $5.00 a month.',
   ],
 ])('what is charged, and when, comes from product data (%#)', (fields, charge) => {
   expect(plansOf([product(fields)], TODAY)[0].charge).toBe(charge);

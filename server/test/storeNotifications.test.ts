@@ -101,6 +101,35 @@ test('a push that Google can’t confirm fails, so that it is sent again', async
   expect((await entitlementOf(watcher)).subscription.state).toBe('revoked');
 });
 
+test('Apple’s refund of an earlier period leaves the current one', async () => {
+  const { watcher, purchase } = await subscriber('apple');
+  const earlier = await causeSilently(purchase, 'renew');
+  await cause(purchase, 'renew');
+
+  const refunded = { ...earlier, phase: 'refunded', changedAt: Date.now() + DAY };
+  await ok(deliver(await server.store.shop.notificationOf(refunded, 'refund')));
+
+  expect(await entitlementOf(watcher)).toMatchObject({
+    isPremium: true,
+    subscription: { state: 'active' },
+  });
+});
+
+test('a subscription paused on Google Play gives nothing until it resumes', async () => {
+  const { watcher, purchase } = await subscriber('google');
+  await cause(purchase, 'pause');
+  expect(await entitlementOf(watcher)).toMatchObject({
+    isPremium: false,
+    subscription: { state: 'expired', autoRenew: true, pausedUntil: expect.any(String) },
+  });
+
+  await cause(purchase, 'recover');
+  expect(await entitlementOf(watcher)).toMatchObject({
+    isPremium: true,
+    subscription: { pausedUntil: null },
+  });
+});
+
 describe.each(STORES)('a subscription at %s', (store) => {
   test('goes through its whole life', async () => {
     const watcher = await server.watcher();
@@ -130,15 +159,19 @@ describe.each(STORES)('a subscription at %s', (store) => {
     }
   });
 
-  test('in grace ends by the clock', async () => {
+  test('in grace ends by the clock, and so does its payment problem', async () => {
     const { watcher, purchase } = await subscriber(store);
     await cause(purchase, 'grace');
     server.clock.advance(17 * DAY);
 
     expect(await entitlementOf(watcher)).toMatchObject({
       isPremium: false,
-      subscription: { state: 'expired' },
+      subscription: { state: 'expired', paymentProblem: true },
     });
+
+    server.clock.advance(60 * DAY);
+    const { subscription } = await entitlementOf(await server.signIn(watcher.subject));
+    expect(subscription).toMatchObject({ paymentProblem: false, autoRenew: false });
   });
 
   test('ends the same in any order and duplication of its notifications and receipts', async () => {

@@ -19,6 +19,7 @@ const PHASES: Record<Exclude<Phase, 'active'>, string> = {
   denied: 'The purchase was not approved',
   grace: 'Payment failed, in the grace period',
   hold: 'Payment failed, on hold',
+  paused: 'Paused',
   expired: 'Expired',
   refunded: 'Refunded',
 };

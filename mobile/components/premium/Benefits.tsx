@@ -9,7 +9,7 @@ const BENEFITS = [
   {
     Glyph: ClipIcon,
     title: 'Video with sound',
-    text: `A clip of up to ${LIMITS.videoSeconds} seconds on any post`,
+    text: `Up to ${LIMITS.videoSeconds} seconds on any post`,
   },
   {
     Glyph: EndlessIcon,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -20,12 +20,14 @@ interface Props {
   checkout: ReturnType<typeof useCheckout>;
   /** Buying would then change the other account's plan, and give this one nothing. */
   storeServesAnother: boolean;
+  /** Advice to read before choosing a plan. */
+  children?: ReactNode;
 }
 
 const ROOM_FOR_ART = 800;
 const ROOM_FOR_BENEFITS = 660;
 
-export function PaywallOffer({ reason, checkout, storeServesAnother }: Props) {
+export function PaywallOffer({ reason, checkout, storeServesAnother, children }: Props) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const plans = usePlans();
@@ -56,11 +58,9 @@ export function PaywallOffer({ reason, checkout, storeServesAnother }: Props) {
   ) : (
     <>
       {setback && <Notice {...setback} />}
-      {chosen && (
-        <Text variant="secondaryStrong" centered aria-live="polite">
-          {chosen.charge}
-        </Text>
-      )}
+      <Text variant="secondaryStrong" centered aria-live="polite">
+        {chosen?.charge ?? 'Asking the store for prices…'}
+      </Text>
       <Button
         label={busy === 'buying' ? 'Purchasing…' : (chosen?.action ?? 'Subscribe')}
         busy={busy === 'buying'}
@@ -73,14 +73,15 @@ export function PaywallOffer({ reason, checkout, storeServesAnother }: Props) {
   return (
     <PaywallFrame action={restoreButton} footer={footer}>
       <View style={styles.hero}>
-        {height >= ROOM_FOR_ART && <PremiumArt height={96} singing />}
-        <Text variant="secondaryStrong" color="amberInk" centered>
+        {height >= ROOM_FOR_ART && !setback && !children && <PremiumArt height={104} singing />}
+        <Text variant="secondaryStrong" centered>
           Nestwick Premium
         </Text>
         <Text role="heading" variant="hero" centered style={styles.headline}>
           {HEADLINES[reason]}
         </Text>
       </View>
+      {children}
       {benefitsFirst && <Benefits />}
       {obstacle ? (
         <Notice {...OBSTACLES[obstacle]}>
@@ -106,16 +107,16 @@ export function PaywallOffer({ reason, checkout, storeServesAnother }: Props) {
           <View style={styles.blankPlan} />
         </View>
       )}
-      {!benefitsFirst && <Benefits />}
       <View>
         {!obstacle && (
           <Text variant="caption" color="muted" centered>
-            Renews automatically through your store account, unless you cancel there at least 24
-            hours before the trial or period ends.
+            Renews automatically unless you cancel in the store at least 24 hours before the trial
+            or period ends.
           </Text>
         )}
         <LegalLinks />
       </View>
+      {!benefitsFirst && <Benefits />}
     </PaywallFrame>
   );
 }

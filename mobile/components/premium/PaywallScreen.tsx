@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useStoreAccount } from '@/hooks/useStoreAccount';
@@ -11,12 +12,14 @@ import { shadows } from '@/theme';
 import { Benefits } from './Benefits';
 import { PaywallEnding } from './PaywallEnding';
 import { PaywallOffer } from './PaywallOffer';
+import { UpdatePaymentButton } from './UpdatePaymentButton';
 import { waitOf } from './wording';
 
 export function PaywallScreen() {
   const { reason } = useLocalSearchParams();
   const { isPremium } = useMe();
   const subscription = useEntitlement().data?.subscription;
+  const standing = subscription && standingOf(subscription);
   const storeAccount = useStoreAccount();
   const checkout = useCheckout();
   useEffect(() => announcePaywallClosed, []);
@@ -32,11 +35,16 @@ export function PaywallScreen() {
         reason={reason === 'video' || reason === 'limit' ? reason : 'settings'}
         checkout={checkout}
         storeServesAnother={storeAccount.delivery === 'ofAnother'}
-      />
+      >
+        {standing && subscription.paymentProblem && (
+          <Notice tone="danger" title={standing.headline} text={standing.detail}>
+            <UpdatePaymentButton subscription={subscription} />
+          </Notice>
+        )}
+      </PaywallOffer>
     );
   }
 
-  const standing = subscription && standingOf(subscription);
   const isNew = checkout.outcome === 'purchased' || hasWaited;
   const title =
     checkout.outcome === 'restored'

@@ -15,7 +15,6 @@ interface Props {
 
 export function PlanCard({ plan, chosen, disabled, onChoose }: Props) {
   const styles = useStyles();
-  const detail = [plan.offer, plan.monthlyCost].filter(Boolean).join(' · ');
   return (
     <Tappable
       role="radio"
@@ -28,15 +27,22 @@ export function PlanCard({ plan, chosen, disabled, onChoose }: Props) {
         {chosen && <TickIcon size={15} color={colors.surface} />}
       </View>
       <View style={styles.words}>
-        <View style={styles.name}>
+        <View style={styles.line}>
           <Text variant="title">{plan.name}</Text>
           {plan.savingPercent > 0 && <Badge tone="waiting" label={`Save ${plan.savingPercent}%`} />}
         </View>
-        {!!detail && (
-          <Text variant="secondary" color="muted">
-            {detail}
-          </Text>
-        )}
+        <View style={styles.line}>
+          {plan.offer !== null && (
+            <Text variant="secondary" color="blue">
+              {plan.offer}
+            </Text>
+          )}
+          {plan.monthlyCost !== null && (
+            <Text variant="secondary" color="muted">
+              {plan.monthlyCost}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={styles.price}>
         <Text variant="heading">{plan.price}</Text>
@@ -71,6 +77,6 @@ const useStyles = scaledStyles(({ size }) => ({
   },
   chosenMark: { borderColor: colors.blue, backgroundColor: colors.blue },
   words: { flex: 1, gap: size(2) },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: size(6) },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: size(8) },
   price: { alignItems: 'flex-end' },
 }));

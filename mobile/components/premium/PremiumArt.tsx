@@ -1,4 +1,4 @@
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Bluebird } from '@/assets/brand/Bluebird';
 import { NestWithEggs } from '@/assets/brand/NestWithEggs';
 import { paint } from '@/assets/brand/palette';
@@ -11,6 +11,7 @@ interface Props {
 export function PremiumArt({ height, singing }: Props) {
   return (
     <Svg width="100%" height={height} viewBox="0 4 240 110" aria-hidden>
+      <Circle cx={64} cy={66} r={36} fill={paint.cream} />
       <Path
         d="M32 102Q14 102 8 85Q26 84 32 102ZM208 99Q212 83 230 81Q227 98 208 99Z"
         fill={paint.leaf}
@@ -20,7 +21,7 @@ export function PremiumArt({ height, singing }: Props) {
         <Path d="M28 104Q120 103 212 100" stroke={paint.bark} strokeWidth={5} />
         {singing && (
           <Path
-            d="M107 24Q104 29 106 35M99 18Q93 28 97 39M91 12Q82 26 88 43"
+            d="M107 22Q104 27 105 32M99 17Q94 25 96 33M91 12Q85 22 87 34"
             stroke={paint.blue}
             strokeWidth={2.5}
           />
@@ -34,7 +35,7 @@ export function PremiumArt({ height, singing }: Props) {
           back={paint.brightBlue}
           wing={paint.blue}
           breast={paint.rust}
-          belly={paint.white}
+          belly={paint.cream}
           details={paint.ink}
         />
       </G>

@@ -16,11 +16,9 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlans } from '@/hooks/usePlans';
 import { useStoreAccount } from '@/hooks/useStoreAccount';
 import { ensurePremium } from '@/lib/premium/ensurePremium';
-import { refreshEntitlement } from '@/lib/premium/refreshEntitlement';
+import { manageInStore } from '@/lib/premium/manageInStore';
 import { STORE_NAMES } from '@/lib/premium/standing';
 import type { StoreAccount } from '@/lib/premium/storeAccount';
-import { toastError } from '@/lib/toast';
-import { services } from '@/services/services';
 import { useMe } from '@/stores/session';
 import { colors, scaledStyles, space } from '@/theme';
 import { Benefits } from './Benefits';
@@ -28,11 +26,6 @@ import { FreePlanCard } from './FreePlanCard';
 import { LegalLinks } from './LegalLinks';
 import { StandingCard } from './StandingCard';
 import { OBSTACLES, SUBSCRIBER_NEWS, waitOf } from './wording';
-
-async function manage(subscription: Subscription) {
-  await services().openStoreSubscriptions(subscription).catch(toastError);
-  await Promise.allSettled([refreshEntitlement()]);
-}
 
 /** From any other store account, choosing a plan would start a second subscription. */
 const canChangePlan = (subscription: Subscription, { receipt, delivery }: StoreAccount) =>
@@ -98,8 +91,8 @@ export function SubscriptionScreen() {
           role="link"
           icon={BankCardIcon}
           title={`Manage in ${STORE_NAMES[subscription.store]}`}
-          detail="Renewal, canceling and payment method"
-          onPress={() => manage(subscription)}
+          detail="Cancel, or change how you pay"
+          onPress={() => manageInStore(subscription)}
         />
       )}
       {!obstacle && (

@@ -72,7 +72,7 @@ const WAITS = {
   },
   undelivered: {
     title: 'Your purchase is safe',
-    text: 'The store has it, but we couldn’t confirm it just now. Premium starts by itself as soon as we can, even if you close the app.',
+    text: 'The store has it, but we couldn’t confirm it just now. You can carry on, or close the app: Premium starts by itself at the next chance.',
   },
 };
 

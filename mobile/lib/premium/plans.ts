@@ -52,14 +52,11 @@ function termsOf(product: Product, now: Date): Pick<Plan, 'offer' | 'charge' | '
   }
 
   const whole = { ...offer.period, count: offer.period.count * offer.payments };
-  const introduction = [
-    formatPrice(offer.price, currency),
-    ...(offer.payments > 1 ? [per(offer.period)] : []),
-    `for the first ${whole.count === 1 ? whole.unit : lengthOf(whole)}`,
-  ].join(' ');
+  const payment = formatPrice(offer.price, currency);
+  const reduced = offer.payments > 1 ? `${payment} ${per(offer.period)}` : payment;
   return {
-    offer: introduction,
-    charge: `${introduction}, then ${regular} from ${offerEnd(offer, now)}.`,
+    offer: `${reduced} for the first ${whole.count === 1 ? whole.unit : lengthOf(whole)}`,
+    charge: `${reduced} until ${offerEnd(offer, now)}, then ${regular}.`,
     action: 'Subscribe',
   };
 }

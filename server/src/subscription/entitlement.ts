@@ -30,15 +30,20 @@ export async function findEntitlement(
        original_transaction_id AS "originalTransactionId", expires_at AS "expiresAt",
        CASE WHEN state = 'revoked' THEN state
          WHEN NOT runs THEN 'expired'
-         WHEN payment_problem THEN 'active'
+         WHEN is_retried THEN 'active'
          ELSE state END AS state,
-       auto_renew AND (runs OR payment_problem OR paused_until IS NOT NULL) AS "autoRenew",
-       CASE WHEN auto_renew AND runs THEN next_product_id END AS "nextProductId",
-       payment_problem AS "paymentProblem", grace_until AS "graceUntil",
-       paused_until AS "pausedUntil"
+       auto_renew AND (runs OR is_retried OR resumes_at IS NOT NULL) AS "autoRenew",
+       CASE WHEN auto_renew AND runs AND NOT is_retried THEN next_product_id END AS "nextProductId",
+       is_retried AS "paymentProblem", grace_until AS "graceUntil",
+       resumes_at AS "pausedUntil"
      FROM profile
      LEFT JOIN standing_subscription ON user_id = profile.id
-     CROSS JOIN is_premium(access_until, $2) AS runs
+     CROSS JOIN LATERAL (
+       SELECT is_premium(access_until, $2) AS runs,
+         -- A store gives up on a payment after 60 days, whether or not we hear of it.
+         payment_problem AND expires_at + interval '60 days' > $2 AS is_retried,
+         CASE WHEN paused_until > $2 THEN paused_until END AS resumes_at
+     ) by_the_clock
      WHERE profile.id = $1
      ORDER BY CASE WHEN runs THEN access_until END DESC NULLS LAST, purchased_at DESC
      LIMIT 1`,

@@ -1,7 +1,8 @@
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
+import type { JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
+import { GOOGLE_ISSUER } from '../auth/platformIssuers';
 
 export interface AppleSettings {
   bundleId: string;
@@ -23,8 +24,6 @@ export interface StoreSettings {
   apple: AppleSettings;
   google: GoogleSettings;
 }
-
-const GOOGLE_KEYS = new URL('https://www.googleapis.com/oauth2/v3/certs');
 
 const text = z.string().trim().min(1);
 
@@ -83,7 +82,7 @@ export const storeSettingsFrom = (env: z.output<typeof storeEnvironmentSchema>):
     push: {
       audience: env.GOOGLE_PUSH_AUDIENCE,
       email: env.GOOGLE_PUSH_EMAIL,
-      keys: createRemoteJWKSet(GOOGLE_KEYS),
+      keys: GOOGLE_ISSUER.keys,
     },
   },
 });

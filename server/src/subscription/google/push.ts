@@ -1,8 +1,8 @@
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
+import { GOOGLE_ISSUER } from '../../auth/platformIssuers';
 import type { GoogleSettings } from '../settings';
 
-const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const SUBSCRIPTION_REVOKED = 12;
 
 const notificationSchema = z.object({
@@ -28,7 +28,7 @@ export async function readGooglePush(google: GoogleSettings, push: GooglePush, n
     google.push.keys,
     {
       algorithms: ['RS256'],
-      issuer: ISSUERS,
+      issuer: GOOGLE_ISSUER.names,
       audience: google.push.audience,
       requiredClaims: ['exp'],
       currentDate: now,
