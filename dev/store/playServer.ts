@@ -13,8 +13,8 @@ const PURCHASES = `/androidpublisher/v3/applications/${APP_ID}/purchases`;
 /** Google's token endpoint and the two Play Developer API calls that the server makes. */
 export async function startPlayServer(pool: Pool, serviceAccountKey: KeyObject) {
   const accessToken = randomUUID();
-  /** Tests put a call here to make it answer 503. */
-  const outages = new Set<'lookUp' | 'acknowledge'>();
+  /** Tests put 'lookUp', 'acknowledge' or one token here, to get a 503 for it. */
+  const outages = new Set<string>();
   const app = express();
 
   app.post('/token', express.urlencoded(), async (request, response) => {
@@ -29,7 +29,7 @@ export async function startPlayServer(pool: Pool, serviceAccountKey: KeyObject) 
   );
 
   app.get(`${PURCHASES}/subscriptionsv2/tokens/:token`, async ({ params }, response) => {
-    if (outages.has('lookUp')) return response.sendStatus(503);
+    if (outages.has('lookUp') || outages.has(params.token)) return response.sendStatus(503);
     const entry = await findById(pool, params.token);
     if (entry?.purchase.store !== 'google') return response.sendStatus(404);
     return response.json(googleResource(entry.purchase, params.token));

@@ -135,12 +135,14 @@ describe('a Google purchase', () => {
 
   test('whose acknowledgement fails gives Premium, and is acknowledged later', async () => {
     server.store.outages.add('acknowledge');
+    const { purchase: stuckAhead } = await subscriber('google');
     const { watcher, purchase } = await subscriber('google');
     expect((await entitlementOf(watcher)).isPremium).toBe(true);
     expect(await isAcknowledged(purchase)).toBe(false);
 
     server.store.outages.clear();
-    await server.runJob('acknowledge purchases');
+    server.store.outages.add(stuckAhead.receipt);
+    await server.runJob('acknowledge-purchases');
     expect(await isAcknowledged(purchase)).toBe(true);
   });
 

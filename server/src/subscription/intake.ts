@@ -12,7 +12,7 @@ const END_OF_TIME = new Date('9999-01-01');
 
 /** The sender learns only that it failed; the operator's log says why. */
 const refuseAs = (parts: Parts, refusal: RefusalName) => (error: unknown) => {
-  parts.log.warn({ refusal, reason: String(error) }, 'A store’s word could not be verified');
+  parts.log.warn({ refusal, reason: String(error) }, 'store verification failed');
   return refuse(refusal);
 };
 
@@ -31,10 +31,15 @@ const revokedForGood = (statement: Statement): Statement => ({
 });
 
 export async function takeReceipt(parts: Parts, profileId: string, { store, receipt }: Receipt) {
+  const reject = refuseAs(parts, 'receiptRejected');
   const statement = await (store === 'apple'
-    ? readAppleTransaction(parts.stores, receipt).catch(refuseAs(parts, 'receiptRejected'))
+    ? readAppleTransaction(parts.stores, receipt).catch(reject)
     : askGoogle(parts, receipt));
-  await recordStatement(parts, statement ?? refuse('receiptRejected'), profileId);
+  await recordStatement(
+    parts,
+    statement ?? reject('It is no completed purchase of a listed product.'),
+    profileId,
+  );
 }
 
 export async function takeAppleNotification(parts: Parts, signedPayload: string) {

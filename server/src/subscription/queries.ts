@@ -99,7 +99,8 @@ export async function recomputePremiumUntil(db: Database, profileIds: (string | 
   await rows(
     db,
     `UPDATE profile
-     SET premium_until = (SELECT max(access_until) FROM standing_subscription WHERE user_id = profile.id)
+     SET premium_until =
+       (SELECT max(access_until) FROM standing_subscription WHERE user_id = profile.id)
      WHERE id = ANY($1)`,
     [profileIds],
   );
@@ -112,11 +113,11 @@ export const listUnacknowledged = (db: Database) =>
      WHERE needs_acknowledgement AND user_id IS NOT NULL ORDER BY purchased_at`,
   );
 
-export async function markAcknowledged(db: Database, key: Key) {
+export async function stopAcknowledging(db: Database, token: string) {
   await rows(
     db,
     `UPDATE subscription SET needs_acknowledgement = false
-     WHERE store = $1 AND original_transaction_id = $2`,
-    keyOf(key),
+     WHERE store = 'google' AND original_transaction_id = $1`,
+    [token],
   );
 }

@@ -4,11 +4,11 @@ import type { Parts } from '../parts';
 import { acknowledgePurchase } from './google/playApi';
 import {
   findClaims,
-  markAcknowledged,
   recomputePremiumUntil,
   saveOwner,
   savePeriod,
   saveRenewal,
+  stopAcknowledging,
   type Claims,
 } from './queries';
 import type { Statement } from './statement';
@@ -26,9 +26,9 @@ async function acknowledge({ pool, stores, log }: Parts, statement: Statement) {
   try {
     const { period, originalTransactionId } = statement;
     await acknowledgePurchase(stores.google, period.productId, originalTransactionId);
-    await markAcknowledged(pool, statement);
+    await stopAcknowledging(pool, originalTransactionId);
   } catch (error) {
-    log.warn({ reason: String(error) }, 'A Google Play purchase is not yet acknowledged');
+    log.warn({ reason: String(error) }, 'purchase not yet acknowledged');
   }
 }
 
