@@ -36,11 +36,20 @@ export async function onlyRow<Row extends QueryResultRow>(
 }
 
 /** `work` runs again after a deadlock, so it must touch nothing but the database. */
-export async function transaction<Result>(
-  pool: Pool,
-  work: (db: PoolClient) => Promise<Result>,
-): Promise<Result> {
+export async function despiteDeadlocks<Result>(work: () => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
+    try {
+      return await work();
+    } catch (error) {
+      const deadlocked = error instanceof DatabaseError && error.code === DEADLOCK;
+      if (!deadlocked || attempt === MOST_ATTEMPTS) throw error;
+    }
+  }
+}
+
+/** Tried again after a deadlock. */
+export const transaction = <Result>(pool: Pool, work: (db: PoolClient) => Promise<Result>) =>
+  despiteDeadlocks(async () => {
     const client = await pool.connect();
     let broken = false;
     try {
@@ -50,10 +59,8 @@ export async function transaction<Result>(
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(() => (broken = true));
-      const deadlocked = error instanceof DatabaseError && error.code === DEADLOCK;
-      if (!deadlocked || attempt === MOST_ATTEMPTS) throw error;
+      throw error;
     } finally {
       client.release(broken);
     }
-  }
-}
+  });

@@ -11,7 +11,7 @@ export type PostRow = Omit<Post, 'owner' | `${string}Url` | Time> &
   Record<Time, Date> & { seq: number; owner: PublicProfileRow; posterKey: string | null };
 
 /** The start of every statement whose posts go out to a viewer, who is $1. */
-export const SELECT_VISIBLE_POSTS = `
+export const selectPostsFrom = (source: string) => `
   SELECT p.id, p.seq, p.owner_id AS "ownerId", p.kind, p.species, p.notes, p.visibility,
     p.coarse_public AS "coarsePublic", p.lat, p.lng, p.city, p.state, p.time_zone AS "timeZone",
     p.photo_key AS "photoKey", p.video_key AS "videoKey", p.thumb_key AS "thumbKey",
@@ -27,7 +27,9 @@ export const SELECT_VISIBLE_POSTS = `
       THEN tally.comment_count
         - (SELECT count(*) FROM muted_comment WHERE user_id = $1 AND post_id = p.id)
       ELSE 0 END AS "commentCount"
-  FROM visible_post($1) p LEFT JOIN post_tally tally ON tally.post_id = p.id`;
+  FROM ${source} p LEFT JOIN post_tally tally ON tally.post_id = p.id`;
+
+export const SELECT_VISIBLE_POSTS = selectPostsFrom('visible_post($1)');
 
 export const presentPost = (context: Parts, { seq, posterKey, ...row }: PostRow): Post => ({
   ...row,

@@ -29,11 +29,9 @@ export function postRoutes(context: Context): Route[] {
       journal(viewer, params.id, query),
     ),
 
-    route(endpoints.createPost, async ({ viewer, body: { id = randomUUID(), ...fields } }) => {
-      await createPost(context, viewer.id, id, fields);
-      const saved = await findVisiblePost(pool, viewer.id, id);
-      return presentPost(context, saved ?? refuse('postDeleted'));
-    }),
+    route(endpoints.createPost, async ({ viewer, body: { id = randomUUID(), ...fields } }) =>
+      presentPost(context, await createPost(context, viewer.id, id, fields)),
+    ),
 
     route(endpoints.updatePost, async ({ viewer, params: { id }, body }) => {
       if (!(await editPost(context, viewer.id, id, body))) await refuseAsNotOwn(viewer, id);
