@@ -31,8 +31,12 @@ const GRACE = { unit: 'day', count: 16 } as const;
 const newTransactionId = () => `2000${randomInt(1e11, 1e12)}`;
 const newToken = () => `test.${randomBytes(48).toString('base64url')}`;
 
-export const isRunning = ({ phase }: Purchase) => phase === 'active' || phase === 'grace';
 export const graceEnd = (purchase: Purchase) => timeAfter(purchase.expiresAt, GRACE);
+
+export const isRunning = (purchase: Purchase, now: number) =>
+  purchase.phase === 'grace'
+    ? graceEnd(purchase) > now
+    : purchase.phase === 'active' && purchase.expiresAt > now;
 
 /** A purchase that has been asked for and not yet paid. */
 export function order(

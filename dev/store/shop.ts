@@ -86,7 +86,7 @@ export async function openShop({ pool, now }: Pick<Parts, 'pool' | 'now'>) {
         phase,
         autoRenew,
         expiresAt: new Date(expiresAt).toISOString(),
-        currentReceipt: isRunning(purchase) ? await receiptOf(purchase) : null,
+        currentReceipt: isRunning(purchase, now().getTime()) ? await receiptOf(purchase) : null,
       };
     },
 

@@ -216,7 +216,7 @@ describe.each(STORES)('a subscription at %s', (store) => {
 
           const { purchase: last } = steps.at(-1);
           const { isPremium, subscription } = await entitlementOf(watcher);
-          expect(isPremium).toBe(isRunning(last));
+          expect(isPremium).toBe(isRunning(last, Date.now()));
           expect(subscription.state === 'revoked').toBe(last.phase === 'refunded');
           expect(subscription).toMatchObject({
             originalTransactionId: last.ids[0],

@@ -50,7 +50,7 @@ export function createStandInStore(apiUrl: string) {
       }
 
       const startsAt =
-        held?.phase === 'active' && held.productId !== MONTHLY ? held.expiresAt : undefined;
+        held?.currentReceipt && held.productId !== MONTHLY ? held.expiresAt : undefined;
       const choice = await showSheet<Choice>((choose) => (
         <PurchaseSheet plan={plan} startsAt={startsAt} onChoose={choose} />
       ));

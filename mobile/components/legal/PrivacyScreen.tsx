@@ -27,7 +27,7 @@ const SECTIONS = {
     'The app keeps recent posts, drafts and posts waiting to upload, so that it works without signal. Signing out clears the recent posts. Drafts and unsent posts wait for the same account to sign in again.',
   ],
   'Deleting your account': [
-    'Delete account, in Settings, removes your profile, posts, comments, likes and bonds at once, and your photo and video files within a day. The store’s record of a subscription stays, no longer tied to your account, so that you can restore it.',
+    'Delete account, in Settings, removes your profile, posts, comments, likes and bonds at once, and your photo and video files within a day. The store’s record of a subscription stays, no longer tied to your account, so that you can restore it. Messages that have already reached support stay in its mailbox.',
   ],
   Questions: ['Write to us with the support form in Settings.'],
 };

@@ -37,7 +37,8 @@ export function PaywallOffer({ reason, checkout, storeServesAnother, children }:
   const { busy, outcome } = checkout;
   const storeFailed = plans.isError || plans.data?.length === 0;
   const obstacle = busy ? null : (checkout.obstacle ?? (storeFailed ? 'storeUnreachable' : null));
-  const setback = storeServesAnother ? SETBACKS.ofAnother : outcome && SETBACKS[outcome];
+  const lastWord = storeServesAnother ? 'ofAnother' : outcome;
+  const setback = !obstacle && lastWord && SETBACKS[lastWord];
   // On a short screen the prices come first, so that they show without scrolling.
   const benefitsFirst = height >= ROOM_FOR_BENEFITS;
 

@@ -15,6 +15,7 @@ interface Props {
 
 export function PlanCard({ plan, chosen, disabled, onChoose }: Props) {
   const styles = useStyles();
+  const detail = plan.offer ?? plan.monthlyCost;
   return (
     <Tappable
       role="radio"
@@ -27,22 +28,15 @@ export function PlanCard({ plan, chosen, disabled, onChoose }: Props) {
         {chosen && <TickIcon size={15} color={colors.surface} />}
       </View>
       <View style={styles.words}>
-        <View style={styles.line}>
+        <View style={styles.name}>
           <Text variant="title">{plan.name}</Text>
           {plan.savingPercent > 0 && <Badge tone="waiting" label={`Save ${plan.savingPercent}%`} />}
         </View>
-        <View style={styles.line}>
-          {plan.offer !== null && (
-            <Text variant="secondary" color="blue">
-              {plan.offer}
-            </Text>
-          )}
-          {plan.monthlyCost !== null && (
-            <Text variant="secondary" color="muted">
-              {plan.monthlyCost}
-            </Text>
-          )}
-        </View>
+        {detail !== null && (
+          <Text variant="secondary" color={plan.offer ? 'blue' : 'muted'}>
+            {detail}
+          </Text>
+        )}
       </View>
       <View style={styles.price}>
         <Text variant="heading">{plan.price}</Text>
@@ -77,6 +71,6 @@ const useStyles = scaledStyles(({ size }) => ({
   },
   chosenMark: { borderColor: colors.blue, backgroundColor: colors.blue },
   words: { flex: 1, gap: size(2) },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: size(8) },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: size(8) },
   price: { alignItems: 'flex-end' },
 }));

@@ -91,7 +91,7 @@ export function SubscriptionScreen() {
           role="link"
           icon={BankCardIcon}
           title={`Manage in ${STORE_NAMES[subscription.store]}`}
-          detail="Cancel, or change how you pay"
+          detail={subscription.autoRenew ? 'Cancel, or change how you pay' : 'Turn renewal back on'}
           onPress={() => manageInStore(subscription)}
         />
       )}

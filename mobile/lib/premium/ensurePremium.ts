@@ -23,8 +23,8 @@ function mayCarryOn() {
 
 /** Opens the paywall if need be. A second call meanwhile gets false, so a double tap acts once. */
 export async function ensurePremium(reason: PaywallReason): Promise<boolean> {
-  if (isAsking) return false;
   if (mayCarryOn()) return true;
+  if (isAsking) return false;
   isAsking = true;
   try {
     await Promise.allSettled([withTimeout(refreshEntitlement, LONGEST_WAIT_MS)]);

@@ -10,7 +10,7 @@ export interface Plan {
   price: string;
   /** "a year" */
   per: string;
-  /** "$2.50 a month", for a plan longer than that. */
+  /** "Equals $2.50 a month", for a plan longer than that. */
   monthlyCost: string | null;
   savingPercent: number;
   offer: string | null;
@@ -72,7 +72,7 @@ export function plansOf(products: Product[], now: Date): Plan[] {
       price: formatPrice(product.price, currency),
       per: per(period),
       monthlyCost:
-        monthsIn(period) > 1 ? `${formatPrice(perMonth(product), currency)} a month` : null,
+        monthsIn(period) > 1 ? `Equals ${formatPrice(perMonth(product), currency)} a month` : null,
       savingPercent: Math.floor(Math.round((1 - perMonth(product) / dearest) * 1e6) / 1e4),
       ...termsOf(product, now),
     };
