@@ -194,7 +194,7 @@ Saffron Finch|Sicalis flaveola|SAFI
 Bananaquit|Coereba flaveola|BANA|Reinita
 Yellow-faced Grassquit|Tiaris olivaceus|YFGR
 Puerto Rican Bullfinch|Melopyrrha portoricensis|PRBU
-Lesser Antillean Bullfinch|Loxigilla noctis|LABU
+Lesser Antillean Bullfinch|Loxigilla noctis|LANB
 Black-faced Grassquit|Melanospiza bicolor|BFGR
 Morelet's Seedeater|Sporophila morelleti|MOSE|White-collared Seedeater
 `;

@@ -32,7 +32,7 @@ American Goshawk|Astur atricapillus|AGOS|Northern Goshawk|Accipiter gentilis|Acc
 Mississippi Kite|Ictinia mississippiensis|MIKI
 Snail Kite|Rostrhamus sociabilis|SNKI|Everglade Kite
 Common Black Hawk|Buteogallus anthracinus|COBH
-Harris's Hawk|Parabuteo unicinctus|HRSH|HASH
+Harris's Hawk|Parabuteo unicinctus|HASH
 White-tailed Hawk|Geranoaetus albicaudatus|WTHA
 Gray Hawk|Buteo plagiatus|GRHA
 *Red-shouldered Hawk|Buteo lineatus|RSHA
@@ -59,7 +59,7 @@ Ferruginous Pygmy-Owl|Glaucidium brasilianum|FEPO
 Elf Owl|Micrathene whitneyi|ELOW
 Burrowing Owl|Athene cunicularia|BUOW
 Spotted Owl|Strix occidentalis|SPOW|Northern Spotted Owl|Mexican Spotted Owl
-**Barred Owl|Strix varia|BDOW|BADO
+**Barred Owl|Strix varia|BADO|BDOW
 Great Gray Owl|Strix nebulosa|GGOW
 Long-eared Owl|Asio otus|LEOW
 Short-eared Owl|Asio flammeus|SEOW|Pueo

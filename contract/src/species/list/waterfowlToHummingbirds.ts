@@ -158,7 +158,7 @@ Broad-tailed Hummingbird|Selasphorus platycercus|BTHU
 Puerto Rican Emerald|Riccordia maugaeus|PREM
 Broad-billed Hummingbird|Cynanthus latirostris|BBIH
 White-eared Hummingbird|Basilinna leucotis|WEHU
-Antillean Crested Hummingbird|Orthorhyncus cristatus|ACHU
+Antillean Crested Hummingbird|Orthorhyncus cristatus|ANCH
 Violet-crowned Hummingbird|Ramosomyia violiceps|VCHU
 Berylline Hummingbird|Saucerottia beryllina|BEHU
 Buff-bellied Hummingbird|Amazilia yucatanensis|BBEH
