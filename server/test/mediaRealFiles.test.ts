@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ok, refusal, useTestServer } from './support';
@@ -39,6 +40,18 @@ describe.skipIf(!isPresent)('files from real cameras (skipped without ../shared/
       expect((await sharp(jpeg).metadata()).space).toBe('srgb');
       expectBareJpeg(jpeg);
     }
+  });
+
+  test('an iPhone’s Display P3 colours are not washed out', async () => {
+    const name = 'iphone15-p3-rotated-gps.heic';
+    const { data, width, height } = await decodeHeic({ buffer: read(name) });
+    async function greenness(picture) {
+      const [, green, blue] = await picture.removeAlpha().resize(1, 1).raw().toBuffer();
+      return green - blue;
+    }
+    const unconverted = await greenness(sharp(data, { raw: { width, height, channels: 4 } }));
+    const converted = await greenness(sharp(await download(name, 'photoUrl')));
+    expect(converted / unconverted).toBeGreaterThan(1.1);
   });
 
   test.each([2, 3, 5, 6, 8])('orientation %i shows the same scene as 1', async (orientation) => {

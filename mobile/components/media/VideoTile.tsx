@@ -1,4 +1,5 @@
 import { inMegabytes, LIMITS } from '@nestwick/contract';
+import { StyleSheet } from 'react-native';
 import { ClipIcon } from '@/assets/icon/post/ClipIcon';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
@@ -34,7 +35,7 @@ export function VideoTile({ current, onPicked, onRemove }: Props) {
       )}
       {step && (
         <Sheet title={current ? 'Replace the video' : 'Add a video'} onClose={close}>
-          <Text variant="secondary" color="muted">
+          <Text variant="secondary" color="muted" style={styles.hint}>
             Up to {LIMITS.videoSeconds} seconds and {inMegabytes(LIMITS.videoBytes)} MB, with sound.
             From a longer clip you choose the part to keep.
           </Text>
@@ -53,3 +54,5 @@ export function VideoTile({ current, onPicked, onRemove }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginBottom: 8 } });
