@@ -6,13 +6,14 @@ import manifest from '../package.json' with { type: 'json' };
 const serverFolder = resolve(import.meta.dirname, '..');
 
 /** Writes all that the server needs beside its installed packages. */
-export async function compileServer(outdir: string) {
+export async function compileServer(outdir: string, moreEntries: Record<string, string> = {}) {
   await build({
     absWorkingDir: serverFolder,
     entryPoints: {
       main: 'src/main.ts',
       operator: 'src/operator.ts',
       mediaWorker: 'src/media/worker.ts',
+      ...moreEntries,
     },
     outdir,
     bundle: true,
