@@ -4,6 +4,9 @@ import { optionsFromEnvironment } from './server/options';
 import { exitOnSetupProblem, SetupProblem } from './server/setupProblem';
 
 async function localNetworkAddress() {
+  const chosen = optionsFromEnvironment().host;
+  if (chosen && chosen !== '0.0.0.0') return chosen;
+
   const { address, internal } = await lanNetwork({ noProbe: true, noDhcp: true });
   if (!internal) return address;
   throw new SetupProblem(
@@ -11,8 +14,7 @@ async function localNetworkAddress() {
   );
 }
 
-const host =
-  optionsFromEnvironment().host ?? (await localNetworkAddress().catch(exitOnSetupProblem));
+const host = await localNetworkAddress().catch(exitOnSetupProblem);
 
 const { apiStarted } = await launch({
   project: 'phone',

@@ -7,20 +7,23 @@ import type { SavedPost } from './seedPosts';
 import { settleAll } from './settleAll';
 import type { Stage } from './stage';
 
-/** The newest posts are the ones that people open first, so most of the company goes to them. */
-const LIVELY_POSTS = 45;
+const NEWEST_POSTS = 30;
 
-function planReactions(random: Random, { owner, fields }: SavedPost, isLively: boolean) {
-  const interest = isLively ? 0.6 : 0.2;
+const isOnFirstMap = ({ fields }: SavedPost) => FIRST_MAP.some((pin) => pin.includes(fields.lat));
+
+function planReactions(random: Random, post: SavedPost, isNew: boolean) {
+  const { owner, fields } = post;
+  // Most of the company goes to the posts that people open first.
+  const interest = isNew || isOnFirstMap(post) ? 0.75 : 0.2;
   const fans = WATCHERS.filter((watcher) =>
     areBonded(watcher, owner)
       ? random.chance(interest)
-      : watcher !== owner && fields.visibility === 'public' && random.chance(interest / 3),
+      : watcher !== owner && fields.visibility === 'public' && random.chance(interest ** 2),
   );
   const exchanges = fans
-    .filter(() => random.chance(interest * 0.6))
-    .map((visitor, index) => ({
-      visitor,
+    .filter((_, index) => (index < 2 && isOnFirstMap(post)) || random.chance(interest / 4))
+    .map((_, index) => ({
+      visitor: random.deal(fans),
       exchange: index === 1 ? ABOUT_BIRD[fields.species] : random.deal(ABOUT_ANY[fields.kind]),
     }));
   return { fans, exchanges };
@@ -33,8 +36,8 @@ export async function seedReactions(
   posts: SavedPost[],
   now: number,
 ) {
-  async function reactTo(post: SavedPost, isLively: boolean) {
-    const { fans, exchanges } = planReactions(random, post, isLively);
+  async function reactTo(post: SavedPost, isNew: boolean) {
+    const { fans, exchanges } = planReactions(random, post, isNew);
     const params = { id: post.id };
     const pause = Math.min(DAY_MS, now - post.savedAt) / (exchanges.length * 2 + 2);
     let time = post.savedAt + pause;
@@ -56,5 +59,5 @@ export async function seedReactions(
     }
   }
 
-  await settleAll(posts.map((post, index) => reactTo(post, index >= posts.length - LIVELY_POSTS)));
+  await settleAll(posts.map((post, index) => reactTo(post, index >= posts.length - NEWEST_POSTS)));
 }
