@@ -19,6 +19,7 @@ export interface PlannedPost {
   owner: Watcher;
   savedAt: number;
   fields: PostFields & { species: DemoSpecies };
+  onFirstMap?: boolean;
   hasClip?: boolean;
 }
 
@@ -31,6 +32,7 @@ interface Find extends Point {
 interface Observation extends Find, Pick<PostFields, 'visibility' | 'coarsePublic'> {
   owner: Watcher;
   day: number;
+  onFirstMap?: boolean;
   hasClip?: boolean;
 }
 
@@ -77,7 +79,15 @@ function observeFirstMap(lastDay: number): Observation[] {
     while (!isInSeason(bird, kind, 'south', monthOf(day))) day -= 20 * DAY_MS;
     const find = { site, lat, lng, kind, species: CALENDARS[bird].species };
     const coarsePublic = kind === 'nest' && visibility === 'public';
-    return { ...find, owner, day, visibility, coarsePublic, hasClip: index === 0 };
+    return {
+      ...find,
+      owner,
+      day,
+      visibility,
+      coarsePublic,
+      onFirstMap: true,
+      hasClip: index === 0,
+    };
   });
 }
 
@@ -107,7 +117,8 @@ function observeYear(random: Random, lastDay: number): Observation[] {
   return observed;
 }
 
-function writeUp(random: Random, { owner, day, site, hasClip, ...fields }: Observation) {
+function writeUp(random: Random, observation: Observation): PlannedPost {
+  const { owner, day, site, onFirstMap, hasClip, ...fields } = observation;
   const { species, kind, lng, coarsePublic } = fields;
   const observedAt = day + (hourSeen(random, species, monthOf(day)) - lng / 15) * HOUR_MS;
   const note = hasClip ? CLIP_NOTE : random.deal(NOTES[species][kind]);
@@ -116,6 +127,7 @@ function writeUp(random: Random, { owner, day, site, hasClip, ...fields }: Obser
   const afterthought = random.chance(0.5) ? random.deal(AFTERTHOUGHTS[kind]) : '';
   return {
     owner,
+    onFirstMap,
     hasClip,
     savedAt: observedAt + random.between(0.02, 1) * HOUR_MS,
     fields: {

@@ -9,19 +9,17 @@ import type { Stage } from './stage';
 
 const NEWEST_POSTS = 30;
 
-const isOnFirstMap = ({ fields }: SavedPost) => FIRST_MAP.some((pin) => pin.includes(fields.lat));
-
 function planReactions(random: Random, post: SavedPost, isNew: boolean) {
-  const { owner, fields } = post;
+  const { owner, fields, onFirstMap } = post;
   // Most of the company goes to the posts that people open first.
-  const interest = isNew || isOnFirstMap(post) ? 0.75 : 0.2;
+  const interest = isNew || onFirstMap ? 0.75 : 0.2;
   const fans = WATCHERS.filter((watcher) =>
     areBonded(watcher, owner)
       ? random.chance(interest)
       : watcher !== owner && fields.visibility === 'public' && random.chance(interest ** 2),
   );
   const exchanges = fans
-    .filter((_, index) => (index < 2 && isOnFirstMap(post)) || random.chance(interest / 4))
+    .filter((_, index) => (index < 2 && onFirstMap) || random.chance(interest / 4))
     .map((_, index) => ({
       visitor: random.deal(fans),
       exchange: index === 1 ? ABOUT_BIRD[fields.species] : random.deal(ABOUT_ANY[fields.kind]),

@@ -63,7 +63,7 @@ export const transformed = (transform: string, ...layers: string[]) =>
 export const placed = (origin: Point, degrees: number, scale: number, ...layers: string[]) =>
   transformed(`translate(${xy(origin)}) rotate(${degrees}) scale(${scale})`, ...layers);
 
-export const mirrored = (...layers: string[]) =>
+const mirrored = (...layers: string[]) =>
   transformed(`translate(${CANVAS}) scale(-1 1)`, ...layers);
 
 export const bothSides = (...layers: string[]) => layers.join('') + mirrored(...layers);
