@@ -1,16 +1,24 @@
 import { Circle, G, Path } from 'react-native-svg';
 
+import { paint } from '@/assets/brand/palette';
+
 type Props = {
-  back: string;
-  wing: string;
-  breast: string;
-  belly: string;
+  back?: string;
+  wing?: string;
+  breast?: string;
+  belly?: string;
   /** The eye, bill and legs. */
-  details: string;
+  details?: string;
 };
 
 /** A bluebird facing left on a 120-unit square, its feet at (56, 100). It goes inside an Svg. */
-export function Bluebird({ back, wing, breast, belly, details }: Props) {
+export function Bluebird({
+  back = paint.brightBlue,
+  wing = paint.blue,
+  breast = paint.rust,
+  belly = paint.white,
+  details = paint.ink,
+}: Props) {
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       <Path

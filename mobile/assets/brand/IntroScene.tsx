@@ -104,13 +104,7 @@ export function IntroScene() {
           <NestWithEggs />
         </G>
         <G transform="translate(174 63) rotate(-4) scale(1.26)">
-          <Bluebird
-            back={paint.brightBlue}
-            wing={paint.blue}
-            breast={paint.rust}
-            belly={paint.white}
-            details={paint.ink}
-          />
+          <Bluebird />
         </G>
       </Svg>
     </View>
