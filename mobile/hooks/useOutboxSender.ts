@@ -11,6 +11,7 @@ import { PROFILE_QUERY } from '@/lib/session/profile';
 import { toastError } from '@/lib/toast';
 import { onBackOnline } from '@/stores/connection';
 import { awaitsPremium, type Refusal, useDrafts } from '@/stores/drafts';
+import { useMe } from '@/stores/session';
 
 const REFRESH_EVERY_MS = 1000;
 
@@ -19,12 +20,21 @@ async function explain({ code, message, field }: Refusal, draftId: string | null
     return toastError(
       draftId ? `Not uploaded, and kept as a draft in My Nests. ${message}` : message,
     );
-  if (!(await ensurePremium(field === 'videoKey' ? 'video' : 'limit'))) return;
-  await Promise.all(Object.values(useDrafts.getState()).filter(awaitsPremium).map(submitDraft));
+  if (await ensurePremium(field === 'videoKey' ? 'video' : 'limit')) sendWhatAwaitedPremium();
+}
+
+function sendWhatAwaitedPremium() {
+  for (const draft of Object.values(useDrafts.getState()).filter(awaitsPremium))
+    submitDraft(draft).catch(toastError);
 }
 
 /** Sends the upload queue for as long as a watcher is signed in. */
 export function useOutboxSender() {
+  const { isPremium } = useMe();
+  useEffect(() => {
+    if (isPremium) sendWhatAwaitedPremium();
+  }, [isPremium]);
+
   useEffect(() => {
     const refresh = throttle(() => {
       void refetchPosts();
