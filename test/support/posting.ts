@@ -35,7 +35,7 @@ export async function expectUploaded(page) {
 }
 
 export const journalRow = (page, species) =>
-  page.getByRole('button', { name: new RegExp(`^${species} (Nest|Sighting) ·`) });
+  page.getByRole('button', { name: new RegExp(`^(Has a video )?${species} (Nest|Sighting) ·`) });
 
 export async function swipe(page, row, direction) {
   await row.hover();

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { CautionIcon } from '@/assets/icon/common/CautionIcon';
 import { addDialogHost, useDialogs } from '@/stores/dialogs';
@@ -7,9 +7,13 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
 
-export function DialogHost() {
+interface Props {
+  hostId: string;
+}
+
+export function DialogHost({ hostId }: Props) {
   const styles = useStyles();
-  const hostId = useId();
+
   useEffect(() => addDialogHost(hostId), [hostId]);
   const question = useDialogs(({ hosts, open }) => (hosts.at(-1) === hostId ? open[0] : undefined));
   if (!question) return null;

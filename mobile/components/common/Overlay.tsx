@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDialogs } from '@/stores/dialogs';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
 
@@ -13,8 +14,13 @@ interface Props {
 
 /** Covers the screen while mounted. A modal is a window of its own, so it needs its own hosts. */
 export function Overlay({ label, onClose, children }: Props) {
+  const id = useId();
+  const covered = useDialogs(
+    ({ hosts, open }) => hosts.includes(id) && (hosts.at(-1) !== id || open.length > 0),
+  );
   return (
     <Modal
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -24,7 +30,7 @@ export function Overlay({ label, onClose, children }: Props) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           {children}
-          <DialogHost />
+          <DialogHost hostId={id} />
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>
