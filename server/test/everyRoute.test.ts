@@ -26,7 +26,7 @@ test('only these routes are public', () => {
   ]);
 });
 
-/** A line for each account or item that is not as a newcomer's would be, and for who owns what. */
+/** A line for each role, subscription, suspension and hidden item, and all that `otherId` owns. */
 const standings = async (otherId: string) =>
   (
     await server.sql(

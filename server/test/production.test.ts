@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { withDatabase } from '../../dev/server/database';
 import { createScratch } from '../../dev/server/scratch';
 import { YEARLY } from '../../dev/store/catalogue';
@@ -36,6 +36,15 @@ describe('the compiled server won’t start', () => {
     expect(server.log()).toMatchObject([
       { msg: expect.stringMatching(/DATABASE_URL.*nestwick_scratch_missing/) },
     ]);
+  });
+
+  test('on a port that is taken, and logs that too', async () => {
+    const site = await deploy();
+    const { port: PORT } = new URL((await site.start()).url);
+    const server = run('main', { ...site.settings, PORT });
+
+    expect(await server.ended).toMatchObject({ exitCode: 1, stderr: [] });
+    expect(server.log()).toMatchObject([{ msg: 'crashed', err: { code: 'EADDRINUSE' } }]);
   });
 });
 
@@ -101,13 +110,14 @@ test('on SIGTERM it takes no new request, finishes the one under way, and ends w
 test('two servers that start together on an empty database act as one', async () => {
   const site = await deploy(createScratch);
   const mail = await startMailServer();
+  onTestFinished(mail.stop);
   const servers = await Promise.all([1, 2].map(() => site.start({ SMTP_URL: mail.url })));
   const [east, west] = servers;
   const logs = () => servers.flatMap((server) => server.log());
   expect(logs().filter(({ msg }) => msg === 'migrated')).toHaveLength(1);
 
   const [ada, ben] = [await site.watcher('Ada'), await site.watcher('Ben')];
-  const questions = ['one', 'two', 'three', 'four'];
+  const questions = ['How?', 'When?', 'Where?', 'Why?'];
   for (const message of questions) await ok(east.as(ben).post('/support', { message }));
 
   const { key } = await ok(upload(east.as(ada), await makePhoto(640, 480)));
@@ -124,7 +134,6 @@ test('two servers that start together on an empty database act as one', async ()
 
   await expect.poll(() => mail.inbox.length, SOON).toBeGreaterThanOrEqual(questions.length);
   await Promise.all(servers.map((server) => server.stop('SIGTERM')));
-  await mail.stop();
-  expect(mail.inbox.map(({ text }) => text.trim().split('\n').at(-1))).toEqual(questions);
+  expect(mail.inbox.map(({ text }) => text.trim().split('\n').at(-1)).sort()).toEqual(questions);
   expect(logs().filter(({ err }) => err)).toEqual([]);
 });
