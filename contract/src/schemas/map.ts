@@ -32,7 +32,6 @@ export const mapFilterSchema = z.object({
 export type MapFilter = z.output<typeof mapFilterSchema>;
 
 export const mapQuerySchema = mapFilterSchema.extend({ bbox: bboxSchema });
-export type MapQuery = z.output<typeof mapQuerySchema>;
 
 const WIDTH_FORM = 'Give width as the points that bbox spans on screen, from 1 to 10000.';
 
@@ -41,7 +40,6 @@ export const markerQuerySchema = mapQuerySchema.extend({
     .optional()
     .describe('The points that bbox spans on screen. Without it, bbox is taken to fill a phone.'),
 });
-export type MarkerQuery = z.output<typeof markerQuerySchema>;
 
 export const pinSchema = pointSchema.extend({
   id: idSchema,

@@ -17,4 +17,3 @@ export const sessionSchema = z.object({
   accountId: idSchema.describe('The id that the profile has, or will have after onboarding.'),
   profile: profileSchema.nullable(),
 });
-export type Session = z.infer<typeof sessionSchema>;
