@@ -84,7 +84,9 @@ test('one tap parts a cluster, or lists its posts if they share a point', async 
   const page = await openApp(me);
   await cluster(page, 3).click();
   await expect(sheetHeader(page)).toHaveText('At this spot3 posts');
-  await expect(card(page, 'Inca Dove')).toBeInViewport();
+  await card(page, 'Inca Dove').click();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Blue Jay')).toBeInViewport({ ratio: 0.5 });
   await sheetHeader(page).click();
 
   await searchFor(page, 'Austin, TX');

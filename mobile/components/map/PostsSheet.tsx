@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { Bounds, MapFilter } from '@nestwick/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SheetBackground } from '@/components/common/SheetBackground';
@@ -10,7 +11,7 @@ import { formatCount } from '@/lib/format';
 import type { Camera } from '@/services/device/mapView';
 import { motion } from '@/theme';
 import { PostsInList } from './PostsInList';
-import { SHEET_PEEK, SheetHeader } from './SheetHeader';
+import { SHEET_PEEK, SheetHeader, SheetHeading } from './SheetHeader';
 
 export interface Listing {
   bounds: Bounds;
@@ -30,6 +31,7 @@ interface Props {
 }
 
 const SNAP_POINTS = [SHEET_PEEK, '78%'];
+const MEASURING_MS = 150;
 const TIMING = { duration: motion.sheet };
 
 function summarize({ count, isRough }: Listing, isKnown: boolean) {
@@ -50,7 +52,17 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
   const place = useViewName(camera);
   const listing = stack ?? inView;
 
+  // Under another screen the sheet may measure as nothing and drop, so it is raised again after.
+  const isFocused = useIsFocused();
+  const wasLeftOpen = useEffectEvent(() => isOpen);
+  useEffect(() => {
+    if (!isFocused || !wasLeftOpen()) return;
+    const timer = setTimeout(() => sheet.current?.expand(), MEASURING_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused]);
+
   function follow(isRaised: boolean) {
+    if (!isFocused) return;
     setOpen(isRaised);
     if (!isRaised) onClosed();
   }
@@ -64,28 +76,30 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
     },
   );
 
+  const heading = {
+    title: stack ? 'At this spot' : place,
+    summary: summarize(listing, isKnown),
+    isOpen,
+    onPress: () => (openness.get() > 0.5 ? close() : open()),
+  };
   return (
-    <BottomSheet
-      ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      snapPoints={SNAP_POINTS}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      animationConfigs={TIMING}
-      backgroundComponent={SheetBackground}
-      handleComponent={null}
-      animatedIndex={openness}
-    >
-      <SheetHeader
-        title={stack ? 'At this spot' : place}
-        summary={summarize(listing, isKnown)}
-        isOpen={isOpen}
-        onPress={isOpen ? close : open}
-      />
-      {/* Only while raised, so that panning loads no list. */}
-      {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
-    </BottomSheet>
+    <SheetHeading value={heading}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={SNAP_POINTS}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animationConfigs={TIMING}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHeader}
+        animatedIndex={openness}
+      >
+        {/* Only while raised, so that panning loads no list. */}
+        {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
+      </BottomSheet>
+    </SheetHeading>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { ChevronIcon } from '@/assets/icon/common/ChevronIcon';
 import { PinIcon } from '@/assets/icon/post/PinIcon';
@@ -6,7 +7,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { colors, scaledStyles, space } from '@/theme';
 
-interface Props {
+interface Heading {
   title: string;
   summary: string;
   isOpen: boolean;
@@ -16,8 +17,14 @@ interface Props {
 export const SHEET_PEEK = 60;
 const TAP_SLOP = 10;
 
-export function SheetHeader({ title, summary, isOpen, onPress }: Props) {
+/** The sheet mounts its handle itself, and passes it none of our props. */
+export const SheetHeading = createContext<Heading | null>(null);
+
+export function SheetHeader() {
   const styles = useStyles();
+  const heading = use(SheetHeading);
+  if (!heading) return null;
+  const { title, summary, isOpen, onPress } = heading;
   return (
     <Tappable
       aria-label={['List of posts', title, summary].filter(Boolean).join(', ')}

@@ -1,5 +1,4 @@
 import type { Bounds, Pin, Point } from '@nestwick/contract';
-import { sumBy } from 'es-toolkit/math';
 import type { Camera } from '@/services/device/mapView';
 import type { KnownMarkers } from './knownMarkers';
 import { boundsAround, cornersOf, offsetOf, pointAt, type Offset } from './mercator';
@@ -20,16 +19,18 @@ export const PIN_RISE = 35;
 const PINS_APART = 30;
 const COUNTS_APART = 44;
 
+const middleOf = ({ y, count, pins }: Gathering) => (count === 1 && pins[0] ? y - PIN_RISE : y);
+
 function collide(one: Gathering, other: Gathering) {
-  const middleOf = ({ y, count, pins }: Gathering) => (count === 1 && pins[0] ? y - PIN_RISE : y);
+  if (Math.abs(one.x - other.x) >= COUNTS_APART) return false;
   const room = one.count + other.count === 2 ? PINS_APART : COUNTS_APART;
   return (one.x - other.x) ** 2 + (middleOf(one) - middleOf(other)) ** 2 < room ** 2;
 }
 
 function absorb(host: Gathering, guest: Gathering) {
   const count = host.count + guest.count;
-  host.x = sumBy([host, guest], (part) => part.x * part.count) / count;
-  host.y = sumBy([host, guest], (part) => part.y * part.count) / count;
+  host.x = (host.x * host.count + guest.x * guest.count) / count;
+  host.y = (host.y * host.count + guest.y * guest.count) / count;
   host.count = count;
   host.pins.push(...guest.pins);
   host.clusters.push(...guest.clusters);
@@ -42,7 +43,7 @@ export function gatherFlocks({ pins, clusters }: KnownMarkers, camera: Camera) {
   function place(newcomer: Gathering) {
     const index = apart.findIndex((placed) => collide(placed, newcomer));
     const [host] = index < 0 ? [] : apart.splice(index, 1);
-    if (host) place(absorb(host, newcomer));
+    if (host) place(host.count < newcomer.count ? absorb(newcomer, host) : absorb(host, newcomer));
     else apart.push(newcomer);
   }
   for (const cluster of clusters) {

@@ -106,15 +106,21 @@ export function knownMarkers(area: MapArea, knowledge: Knowledge): ShownMarkers 
   );
   const known = uniqBy([...own, ...seen], ({ id }) => id);
   const loose = known.filter((pin) => !firstCovering(sharp, pin));
-  const savedSince = own.filter(
-    (post) =>
-      !counted.some(({ cell }) => contains(cell, post)) &&
-      confirmedAt(post) >= (firstCovering(sharp, post)?.askedAt ?? Infinity),
-  );
+  const drawn = drawnFrom(sharp, (snapshot) => snapshot.pins);
+  const savedSince = own.filter((post) => {
+    const source = firstCovering(sharp, post);
+    const isCounted = ({ cell }: CellCluster) => contains(cell, post);
+    return (
+      source &&
+      !source.clusters.some(isCounted) &&
+      !counted.some(isCounted) &&
+      confirmedAt(post) >= source.askedAt
+    );
+  });
 
   const queuedIds = new Set(queue.map(({ id }) => id));
   const isAtRest = ({ id }: Pin) => !queuedIds.has(id);
-  const pins = [...drawnFrom(sharp, (snapshot) => snapshot.pins), ...savedSince, ...loose];
+  const pins = [...drawn, ...savedSince, ...loose];
   const leavingClusters = queue.flatMap(({ id, before }) =>
     before && isWanted(before) && !pins.some((pin) => pin.id === id) ? before : [],
   );
