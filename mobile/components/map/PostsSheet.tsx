@@ -1,7 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { Bounds, MapFilter } from '@nestwick/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SheetBackground } from '@/components/common/SheetBackground';
@@ -31,7 +32,7 @@ interface Props {
 }
 
 const SNAP_POINTS = [SHEET_PEEK, '78%'];
-const MEASURING_MS = 150;
+const NOT_LAID_OUT = -1;
 const TIMING = { duration: motion.sheet };
 
 function summarize({ count, isRough }: Listing, isKnown: boolean) {
@@ -52,14 +53,11 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
   const place = useViewName(camera);
   const listing = stack ?? inView;
 
-  // Under another screen the sheet may measure as nothing and drop, so it is raised again after.
+  // A screen hidden under another may measure as nothing, which the sheet doesn't recover from.
   const isFocused = useIsFocused();
-  const wasLeftOpen = useEffectEvent(() => isOpen);
-  useEffect(() => {
-    if (!isFocused || !wasLeftOpen()) return;
-    const timer = setTimeout(() => sheet.current?.expand(), MEASURING_MS);
-    return () => clearTimeout(timer);
-  }, [isFocused]);
+  const [mountedAt, setMountedAt] = useState<number | null>(0);
+  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
+    setMountedAt(nativeEvent.layout.height ? (mountedAt ?? Number(isOpen)) : null);
 
   function follow(isRaised: boolean) {
     if (!isFocused) return;
@@ -70,9 +68,9 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
   // By position, because onChange says nothing of a move that is turned back halfway.
   const openness = useSharedValue(0);
   useAnimatedReaction(
-    () => openness.get() > 0.01,
+    () => (openness.get() === NOT_LAID_OUT ? null : openness.get() > 0.01),
     (isRaised, wasRaised) => {
-      if (isRaised !== !!wasRaised) scheduleOnRN(follow, isRaised);
+      if (isRaised !== null && isRaised !== wasRaised) scheduleOnRN(follow, isRaised);
     },
   );
 
@@ -80,26 +78,35 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
     title: stack ? 'At this spot' : place,
     summary: summarize(listing, isKnown),
     isOpen,
-    onPress: () => (openness.get() > 0.5 ? close() : open()),
+    onPress: isOpen ? close : open,
   };
   return (
     <SheetHeading value={heading}>
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        snapPoints={SNAP_POINTS}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        animationConfigs={TIMING}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHeader}
-        animatedIndex={openness}
-      >
-        {/* Only while raised, so that panning loads no list. */}
-        {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
-      </BottomSheet>
+      <View style={styles.room} onLayout={measure}>
+        {mountedAt !== null && (
+          <BottomSheet
+            ref={sheet}
+            index={mountedAt}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            snapPoints={SNAP_POINTS}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+            animationConfigs={TIMING}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            animatedIndex={openness}
+          >
+            {/* Only while raised, so that panning loads no list. */}
+            {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
+          </BottomSheet>
+        )}
+      </View>
     </SheetHeading>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
