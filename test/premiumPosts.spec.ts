@@ -1,8 +1,8 @@
-import { storeOf } from '../server/test/support/store';
+import { sendReceipt, storeOf } from '../server/test/support/store';
 import { answer, button, expect, loseSignal, ok, regainSignal, test, text } from './support';
 import { addSampleClip, chooseSampleClip } from './support/media';
 import { expectUploaded, fillNest, notesField, saveAndUpload } from './support/posting';
-import { buyPremium, heading } from './support/premium';
+import { buyPremium, heading, leaveAndReturn } from './support/premium';
 
 const VIDEO_HEADLINE = 'Keep the song, with video';
 const LIMIT_HEADLINE = 'Go beyond your 50 free posts';
@@ -72,24 +72,31 @@ test('a 51st post meets the paywall before the form, and is saved though the rec
   expect(await postCount(watcher)).toBe(51);
 });
 
-test('a post that another device made the 51st opens the paywall, and goes after a purchase', async ({
-  server,
-  openApp,
-}) => {
-  const watcher = await watcherWithPosts(server, 49);
-  const page = await startNest(openApp, watcher);
-  await loseSignal(page, server);
-  await button(page, 'Save').click();
-  await expect(text(page, 'Waiting to upload')).toBeVisible();
-  await watcher.savePost();
-  await regainSignal(page, server);
+for (const where of ['here', 'on that device']) {
+  test(`a post that another device made the 51st opens the paywall, and goes after a purchase ${where}`, async ({
+    server,
+    openApp,
+  }) => {
+    const watcher = await watcherWithPosts(server, 49);
+    const page = await startNest(openApp, watcher);
+    await loseSignal(page, server);
+    await button(page, 'Save').click();
+    await expect(text(page, 'Waiting to upload')).toBeVisible();
+    await watcher.savePost();
+    await regainSignal(page, server);
 
-  await expect(heading(page, LIMIT_HEADLINE)).toBeVisible();
-  await buyPremium(page);
+    await expect(heading(page, LIMIT_HEADLINE)).toBeVisible();
+    if (where === 'here') await buyPremium(page);
+    else {
+      await button(page, 'Close').click();
+      await ok(sendReceipt(watcher, await storeOf(server).buy(watcher, 'google')));
+      await leaveAndReturn(page);
+    }
 
-  await expect.poll(() => postCount(watcher)).toBe(51);
-  await expectUploaded(page);
-});
+    await expect.poll(() => postCount(watcher)).toBe(51);
+    await expectUploaded(page);
+  });
+}
 
 test('a queued video caught by a lapse can be sent with its photo alone', async ({
   server,

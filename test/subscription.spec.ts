@@ -131,6 +131,7 @@ test('a double tap asks once, and approval starts Premium', async ({ server, ope
 
   await start.evaluate((control) => [control.click(), control.click()]);
   await expect(text(page, 'This is a test purchase. Nobody is charged.')).toBeVisible();
+  await expect(text(page, 'Purchasing…')).toBeVisible();
   expect(asked).toHaveLength(1);
   await answer(page, 'Ask for approval');
   await expect(heading(page, 'Waiting for approval')).toBeVisible();
