@@ -9,7 +9,6 @@ import { openScratchFile } from './scratch';
 type Files = Partial<Record<string, FileHandle>>;
 
 const FORM_LIMITS = { fileSize: LIMITS.videoBytes, files: 2, fields: 8, fieldSize: 256 };
-const LARGEST_FORM = LIMITS.videoBytes + LIMITS.photoBytes + 10_000;
 const FILE_FIELDS = ['file', 'poster'].map((name) => ({ name, maxCount: 1 }));
 
 /**
@@ -22,7 +21,6 @@ export async function withUploadedFiles<Result>(
   response: Response,
   use: (files: Files) => Promise<Result>,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > LARGEST_FORM) refuse('videoTooLarge');
   const files: Files = {};
   const writes: Promise<void>[] = [];
 
