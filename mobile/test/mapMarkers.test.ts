@@ -76,6 +76,12 @@ describe('piecing the map together', () => {
     ).toEqual([]);
   });
 
+  test('a cluster centred outside the area is kept if its cell reaches in', () => {
+    expect(
+      shown({ snapshots: [snapshot({ clusters: [cluster(4, 9, 13), cluster(7, 13, 17)] })] }),
+    ).toEqual([4]);
+  });
+
   test('a count is rough only when a cluster lies across the edge', () => {
     const markers = { pins: [pin('jay', 2)], waiting: [], clusters: [cluster(4, 6, 9)] };
     expect(countIn(between(0, 10), markers)).toEqual({ count: 5, isRough: false });

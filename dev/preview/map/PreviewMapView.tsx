@@ -9,6 +9,7 @@ import {
   type CSSProperties,
 } from 'react';
 import { CAMERA_MOVE_MS, type MapViewProps } from '@/services/device/mapView';
+import { LAND } from './basemapStyle';
 import { createMap, toMapLibreCamera } from './createMap';
 import { BY_APP, setZoomAnchor, watchLongPresses, watchMoves } from './gestures';
 import { PreviewMarker } from './PreviewMarker';
@@ -63,7 +64,11 @@ export function PreviewMapView({
     if (map && !still) setZoomAnchor(map, zoomsOnCenter);
   }, [map, still, zoomsOnCenter]);
 
-  const style = { '--covered-below': `${coveredBelow}px`, pointerEvents: still ? 'none' : 'auto' };
+  const style = {
+    background: LAND,
+    '--covered-below': `${coveredBelow}px`,
+    pointerEvents: still ? 'none' : 'auto',
+  };
   return (
     <div ref={container} className="preview-map" style={style as CSSProperties}>
       {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}

@@ -16,8 +16,10 @@ export const MAP_FONT = [fonts.regular];
 export const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
 
-// Shores are good to a few hundred metres, so water pales where that would mislead.
-const WATER = byZoom(11, '#B9DAF3', 14, '#DFEBF0');
+// Shores are good to a few hundred metres, so the basemap fades out where that would mislead.
+// That also leaves little to draw at the zooms where a pin is placed.
+const LAST_ZOOM = 15;
+const WATER = byZoom(12, '#B9DAF3', LAST_ZOOM, LAND);
 
 const TINTS = ['#E8F0DA', '#F5F1DC', '#F6EBDD', '#E1EDDE', '#F1F3D8'];
 const STATE_TINT: ExpressionSpecification = [
@@ -30,6 +32,7 @@ const from = (layer: string) => ({ id: layer, source: 'basemap', 'source-layer':
 const fill = (layer: string, color: string | ExpressionSpecification): FillLayerSpecification => ({
   ...from(layer),
   type: 'fill',
+  maxzoom: LAST_ZOOM,
   paint: { 'fill-color': color },
 });
 
@@ -60,19 +63,19 @@ const sketched = (sort: string, color: string, edge: number): LineLayerSpecifica
   source: 'austin',
   type: 'line',
   minzoom: 6,
-  maxzoom: 15,
+  maxzoom: LAST_ZOOM,
   filter: ['==', ['get', 'sort'], sort],
   layout: { 'line-join': 'round', 'line-cap': 'round' },
   paint: {
-    'line-color': byZoom(13.5, color, 15, LAND),
+    'line-color': byZoom(13.5, color, LAST_ZOOM, LAND),
     'line-width': [
       'interpolate',
       ['exponential', 2],
       ['zoom'],
       6,
       trueWidthAt(6, edge),
-      15,
-      trueWidthAt(15, edge),
+      LAST_ZOOM,
+      trueWidthAt(LAST_ZOOM, edge),
     ],
   },
 });
@@ -83,7 +86,7 @@ const names = (
   layer: string,
   color: string,
   layout: SymbolLayerSpecification['layout'],
-  maxzoom = 24,
+  maxzoom = LAST_ZOOM,
 ): SymbolLayerSpecification => ({
   ...from(layer),
   type: 'symbol',
@@ -107,7 +110,7 @@ export const basemapStyle = (): StyleSpecification => ({
     austin: { type: 'geojson', data: `${location.origin}/${TILE_FOLDER}/austin.json` },
   },
   layers: [
-    { id: 'sea', type: 'background', paint: { 'background-color': WATER } },
+    { id: 'sea', type: 'background', maxzoom: LAST_ZOOM, paint: { 'background-color': WATER } },
     fill('abroad', '#EEEDE8'),
     fill('shores', LAND),
     fill('greatLakes', WATER),

@@ -3,7 +3,6 @@
   inset: 0;
   /* Keeps the markers' layers under the app's controls. */
   isolation: isolate;
-  background: #eff2e1;
   user-select: none;
 }
 

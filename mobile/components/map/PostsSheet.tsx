@@ -1,12 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { Bounds, MapFilter } from '@nestwick/contract';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SheetBackground } from '@/components/common/SheetBackground';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useSheetPosition } from '@/hooks/useSheetPosition';
 import { useViewName } from '@/hooks/useViewName';
 import { formatCount } from '@/lib/format';
 import type { Camera } from '@/services/device/mapView';
@@ -32,17 +30,16 @@ interface Props {
 }
 
 const SNAP_POINTS = [SHEET_PEEK, '78%'];
-const NOT_LAID_OUT = -1;
 const TIMING = { duration: motion.sheet };
 
 function summarize({ count, isRough }: Listing, isKnown: boolean) {
-  if (count === 0) return isKnown ? 'No posts' : '';
+  if (count === 0) return isKnown && !isRough ? 'No posts' : '';
   return (isRough ? 'About ' : '') + formatCount(count, 'post');
 }
 
 export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }: Props) {
   const sheet = useRef<BottomSheet>(null);
-  const [isOpen, setOpen] = useState(false);
+  const { isOpen, openness, mountedAt, measure } = useSheetPosition(onClosed);
   const open = () => sheet.current?.expand();
   const close = () => sheet.current?.collapse();
   useBackButton(isOpen, close);
@@ -52,27 +49,6 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
 
   const place = useViewName(camera);
   const listing = stack ?? inView;
-
-  // A screen hidden under another may measure as nothing, which the sheet doesn't recover from.
-  const isFocused = useIsFocused();
-  const [mountedAt, setMountedAt] = useState<number | null>(0);
-  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
-    setMountedAt(nativeEvent.layout.height ? (mountedAt ?? Number(isOpen)) : null);
-
-  function follow(isRaised: boolean) {
-    if (!isFocused) return;
-    setOpen(isRaised);
-    if (!isRaised) onClosed();
-  }
-
-  // By position, because onChange says nothing of a move that is turned back halfway.
-  const openness = useSharedValue(0);
-  useAnimatedReaction(
-    () => (openness.get() === NOT_LAID_OUT ? null : openness.get() > 0.01),
-    (isRaised, wasRaised) => {
-      if (isRaised !== null && isRaised !== wasRaised) scheduleOnRN(follow, isRaised);
-    },
-  );
 
   const heading = {
     title: stack ? 'At this spot' : place,

@@ -99,7 +99,12 @@ export function knownMarkers(area: MapArea, knowledge: Knowledge): ShownMarkers 
       ),
     );
 
-  const counted = drawnFrom(sharp, ({ clusters }) => clusters);
+  const reachesIn = (cluster: CellCluster) =>
+    !isInArea(cluster) && cornersOf(cluster.cell).some(isInArea);
+  const counted = [
+    ...drawnFrom(sharp, ({ clusters }) => clusters),
+    ...(sharp[0]?.clusters.filter(reachesIn) ?? []),
+  ];
   const own = journal.filter((post) => isInArea(post) && isWanted(post));
   const seen = snapshots.flatMap((snapshot) =>
     snapshot.pins.filter((pin) => isInArea(pin) && (isWanted(pin) || alike.includes(snapshot))),
