@@ -62,6 +62,11 @@ test('a state entry holds inside that state and off its coast, and nowhere else'
   expect(reasonAt(30.8, -81.55)).toBeNull();
 });
 
+test('a state entry holds on a riverbank that the outline gives to the next state', () => {
+  const newHope = { lat: 40.3643, lng: -74.9513 };
+  expect(sensitiveReason('American Goshawk', newHope)).toMatch('in Pennsylvania');
+});
+
 test('every sensitive bird is in the species list, which gives its other names', () => {
   expect(SENSITIVE_BIRDS.filter(({ name }) => !speciesNamed(name))).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { contains, nearestEdge, toOutline, type Outline } from './outline';
 // Both sets of outlines are simplified, so a real riverbank can lie just outside them.
 const BORDER_MARGIN_METERS = 1000;
 const RIVERBANK_MARGIN_METERS = 500;
+const STATE_LINE_MARGIN_METERS = 2000;
 const OPEN_SEA_METERS = 100_000;
 const FARTHEST_SHORE_METERS = 1_000_000;
 
@@ -47,6 +48,17 @@ export function stateAt(point: Point): string | null {
   if (sea && !sea.isMainland) return sea.state;
   return nearestEdge(states(), point, FARTHEST_SHORE_METERS)?.shape.state ?? null;
 }
+
+/** Errs towards yes, because a simplified state line can put a riverbank on the wrong side. */
+export const mayLieIn = (state: string, point: Point): boolean =>
+  stateAt(point) === state ||
+  Boolean(
+    nearestEdge(
+      states().filter((shape) => shape.state === state),
+      point,
+      STATE_LINE_MARGIN_METERS,
+    ),
+  );
 
 /**
  * The time zone that `lookUp` gives, except in US waters, where it gives a nautical zone with no

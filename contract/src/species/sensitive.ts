@@ -1,7 +1,7 @@
 import { lazy } from '../names/lazy';
 import { isSlipFor } from '../names/words';
 import { STATE_NAMES } from '../places/states';
-import { stateAt } from '../places/supportedArea';
+import { mayLieIn } from '../places/supportedArea';
 import type { Point } from '../schemas/common';
 import { birdWords, singularsOf } from './birdWords';
 import { allSpecies } from './list';
@@ -70,7 +70,7 @@ export function sensitiveReason(species: string, point: Point): string | null {
   ]);
 
   for (const { name, states } of [...wordings].flatMap(sensitiveBirdsIn)) {
-    const state = states?.find((listed) => listed === stateAt(point));
+    const state = states?.find((listed) => mayLieIn(listed, point));
     if (states && !state) continue;
     const where = state ? ` in ${STATE_NAMES[state]}` : '';
     return `${name} is a sensitive species${where}, so a public post shows only its approximate location.`;

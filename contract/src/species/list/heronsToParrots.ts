@@ -111,7 +111,7 @@ Mitred Parakeet|Psittacara mitratus|MIPA
 Red-masked Parakeet|Psittacara erythrogenys|RMPA
 White-winged Parakeet|Brotogeris versicolurus|WWPA|Canary-winged Parakeet
 Yellow-chevroned Parakeet|Brotogeris chiriri|YCPA
-Puerto Rican Parrot|Amazona vittata|PRPA|Puerto Rican Amazon|Iguaca
+Puerto Rican Parrot|Amazona vittata|PRPO|Puerto Rican Amazon|Iguaca
 Red-crowned Parrot|Amazona viridigenalis|RCPA|Red-crowned Amazon
 Lilac-crowned Parrot|Amazona finschi|LCPA|Lilac-crowned Amazon
 Rose-ringed Parakeet|Psittacula krameri|RRPA
