@@ -47,8 +47,8 @@ export default defineConfig(
   mayNotImport('server', ['dev', 'mobile']),
   mayNotImport('mobile', ['dev', 'server']),
   {
-    // Jest's configuration and mock factories can only load modules with require.
-    files: ['mobile/test/**', 'mobile/jest.config.js'],
+    // Jest's and Metro's configuration and mock factories can only load modules with require.
+    files: ['mobile/test/**', '**/{jest,metro}.config.js'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

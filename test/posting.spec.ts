@@ -213,9 +213,9 @@ test('a half-written post outlives leaving the editor, closing the app and a cra
   await expect(notesField(page)).toHaveValue('Low in the cedar');
 
   await page.evaluate(() => {
-    const working = Date.prototype.toLocaleTimeString;
-    window.mend = () => (Date.prototype.toLocaleTimeString = working);
-    Date.prototype.toLocaleTimeString = () => {
+    const working = String.prototype.normalize;
+    window.mend = () => (String.prototype.normalize = working);
+    String.prototype.normalize = () => {
       throw new Error('made to crash');
     };
   });

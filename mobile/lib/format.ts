@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import type { Locality, Point } from '@nestwick/contract';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { memoize } from 'es-toolkit/function';
 
 export const formatPoint = ({ lat, lng }: Point, decimals: 2 | 5 = 5) =>
   `${lat.toFixed(decimals)}, ${lng.toFixed(decimals)}`;
@@ -20,12 +21,14 @@ export const formatClock = (time: string, timeZone?: string) =>
 export const formatMoment = (time: string, timeZone?: string) =>
   `${formatDay(time, timeZone)} at ${formatClock(time, timeZone)}`;
 
+const zoneNamer = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
+);
+
 /** As CDT or HST. */
 const formatZone = (time: string, timeZone: string) =>
-  new Date(time)
-    .toLocaleTimeString('en-US', { timeZone, timeZoneName: 'short' })
-    .split(/\s/)
-    .at(-1);
+  zoneNamer(timeZone).format(new Date(time)).split(/\s/).at(-1);
 
 /** When a post was observed, as a clock at its pin showed it. */
 export const formatPinTime = (time: string, timeZone: string) =>

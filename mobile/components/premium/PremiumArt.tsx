@@ -31,13 +31,7 @@ export function PremiumArt({ height, singing }: Props) {
         <NestWithEggs />
       </G>
       <G transform="translate(104 0)">
-        <Bluebird
-          back={paint.brightBlue}
-          wing={paint.blue}
-          breast={paint.rust}
-          belly={paint.cream}
-          details={paint.ink}
-        />
+        <Bluebird />
       </G>
     </Svg>
   );
