@@ -15,7 +15,6 @@ interface Heading {
 }
 
 export const SHEET_PEEK = 60;
-const TAP_SLOP = 10;
 
 /** The sheet mounts its handle itself, and passes it none of our props. */
 export const SheetHeading = createContext<Heading | null>(null);

@@ -58,7 +58,7 @@ export function passes(pin: Pin, { kind, from }: MapFilter, viewerId: string) {
   return from === 'everyone' || pin.ownerId === viewerId;
 }
 
-const firstCovering = (snapshots: Snapshot[], marker: Pin | Cluster) =>
+const firstCovering = (snapshots: Snapshot[], marker: Point) =>
   snapshots.find(({ bounds }) => contains(bounds, marker));
 
 const without = (clusters: CellCluster[], pins: Pin[]) =>
@@ -77,7 +77,7 @@ const without = (clusters: CellCluster[], pins: Pin[]) =>
 export function knownMarkers(area: MapArea, knowledge: Knowledge): ShownMarkers {
   const { viewerId, snapshots, journal, confirmedAt, queue } = knowledge;
   const isWanted = (pin: Pin) => passes(pin, area.filter, viewerId);
-  const isInArea = (marker: Pin | Cluster) => contains(area.bounds, marker);
+  const isInArea = (marker: Point) => contains(area.bounds, marker);
 
   const alike = snapshots.filter(
     ({ filter }) => filter.from === area.filter.from && filter.kind === area.filter.kind,
@@ -89,7 +89,7 @@ export function knownMarkers(area: MapArea, knowledge: Knowledge): ShownMarkers 
     )
     .sort((one, other) => other.zoom - one.zoom);
   const ranked = [...sharp, ...blurred];
-  const drawnFrom = <Marker extends Pin | Cluster>(
+  const drawnFrom = <Marker extends Point>(
     sources: Snapshot[],
     markersOf: (snapshot: Snapshot) => Marker[],
   ) =>
