@@ -18,7 +18,13 @@ import {
   chooseSampleClip,
   expectPicture,
 } from './support/media';
-import { chooseSpecies, dropPin, expectUploaded, saveAndUpload } from './support/posting';
+import {
+  chooseSpecies,
+  dropPin,
+  expectUploaded,
+  journalRow,
+  saveAndUpload,
+} from './support/posting';
 
 const player = (page, property) =>
   expect.poll(() => page.locator('video').evaluate((video, name) => video[name], property));
@@ -66,7 +72,7 @@ test('too heavy a clip is refused, and a long one is cut where the watcher chose
   await button(page, 'Back').click();
   await expectPicture(pin(page, 'Blue Jay'), 480, 480);
   await openTab(page, 'My Nests');
-  const row = page.getByRole('button', { name: /Blue Jay Nest ·/ });
+  const row = journalRow(page, 'Blue Jay');
   await expectPicture(row, 480, 480);
   await row.click();
   await button(page, 'Play video').click();

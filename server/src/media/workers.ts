@@ -11,7 +11,7 @@ const DEADLINE_MS = 90_000;
 
 const pool = new Piscina<Task, Outcome>({
   minThreads: 0,
-  // The largest HEIC takes 750 MB to decode, so two at once would pass the server's 1.5 GB.
+  // The largest photos take over half a gigabyte each to decode.
   maxThreads: 1,
   // Only a thread that ends gives its WebAssembly memory back.
   idleTimeout: 15_000,
