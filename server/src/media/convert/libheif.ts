@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { LIMITS } from '@nestwick/contract';
 import type { heif_image, heif_image_handle, MainModule } from 'libheif-js/libheif-wasm/libheif';
 import sharp, { type Sharp } from 'sharp';
 import { Unusable } from './task';
@@ -25,6 +26,10 @@ function decodePrimaryImage(heic: Buffer) {
     handle = unlessError<heif_image_handle>(
       libheif.heif_js_context_get_primary_image_handle(context),
     );
+    // A file can hold several images, and this need not be the one that sharp measured.
+    const pixels =
+      libheif.heif_image_handle_get_width(handle) * libheif.heif_image_handle_get_height(handle);
+    if (pixels > LIMITS.photoPixels) throw new Unusable('tooManyPixels');
     return unlessError<Decoded>(
       libheif.heif_js_decode_image2(
         handle,
