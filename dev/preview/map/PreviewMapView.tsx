@@ -12,13 +12,14 @@ import { CAMERA_MOVE_MS, type MapViewProps } from '@/services/device/mapView';
 import { LAND } from './basemapStyle';
 import { createMap, toMapLibreCamera } from './createMap';
 import { BY_APP, setZoomAnchor, watchLongPresses, watchMoves } from './gestures';
+import { GroundOverlay } from './GroundOverlay';
 import { PreviewMarker } from './PreviewMarker';
-import { drawShapes } from './shapeLayers';
 
 const ignore = () => {};
 
 export function PreviewMapView({
   ref,
+  size,
   initialCamera,
   markers,
   shapes,
@@ -31,7 +32,6 @@ export function PreviewMapView({
   const container = useRef<HTMLDivElement>(null);
   const created = useRef<MapLibre>(null);
   const [firstCamera] = useState(initialCamera);
-  // Null until its style has loaded, before which it takes no layers.
   const [map, setMap] = useState<MapLibre | null>(null);
   const reportMove = useEffectEvent(onMove);
   const reportLongPress = useEffectEvent(onLongPress);
@@ -42,7 +42,7 @@ export function PreviewMapView({
     created.current = fresh;
     watchMoves(fresh, (move) => reportMove(move));
     watchLongPresses(fresh, (point) => reportLongPress(point));
-    fresh.once('style.load', () => setMap(fresh));
+    setMap(fresh);
     return () => {
       setMap(null);
       fresh.remove();
@@ -57,10 +57,6 @@ export function PreviewMapView({
   }));
 
   useEffect(() => {
-    if (map) drawShapes(map, shapes);
-  }, [map, shapes]);
-
-  useEffect(() => {
     if (map && !still) setZoomAnchor(map, zoomsOnCenter);
   }, [map, still, zoomsOnCenter]);
 
@@ -71,6 +67,7 @@ export function PreviewMapView({
   };
   return (
     <div ref={container} className="preview-map" style={style as CSSProperties}>
+      {map && <GroundOverlay map={map} size={size} shapes={shapes} />}
       {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
     </div>
   );

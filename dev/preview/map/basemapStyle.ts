@@ -11,14 +11,14 @@ import { DEEPEST_TILE, TILE_FOLDER } from '../../basemap/tiles';
 // Zooms here are MapLibre's, which are one less than the app's.
 
 export const LAND = '#EFF2E1';
-export const MAP_FONT = [fonts.regular];
+const MAP_FONT = [fonts.regular];
 
-export const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
+const byZoom = (...stops: (number | string | ExpressionSpecification)[]) =>
   ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
 
 // Shores are good to a few hundred metres, so the basemap fades out where that would mislead.
 // That also leaves little to draw at the zooms where a pin is placed.
-const LAST_ZOOM = 15;
+export const LAST_ZOOM = 15;
 const WATER = byZoom(12, '#B9DAF3', LAST_ZOOM, LAND);
 
 const TINTS = ['#E8F0DA', '#F5F1DC', '#F6EBDD', '#E1EDDE', '#F1F3D8'];

@@ -1,8 +1,7 @@
 import { Map as MapLibre, ScaleControl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { ZOOM_RANGE, type Camera } from '@/services/device/mapView';
-import { basemapStyle } from './basemapStyle';
-import { addCoordinateGrid } from './coordinateGrid';
+import { basemapStyle, LAST_ZOOM } from './basemapStyle';
 import './map.css';
 
 /** MapLibre's world is 512 points wide at zoom 0, twice the app's. */
@@ -31,6 +30,10 @@ export function createMap(container: HTMLElement, camera: Camera, still: boolean
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.addControl(new ScaleControl({ unit: 'imperial', maxWidth: 84 }));
-  map.once('style.load', () => addCoordinateGrid(map));
+
+  // The browser would copy the empty canvas to the screen on every frame.
+  const hideIfEmpty = () => (map.getCanvas().style.opacity = map.getZoom() < LAST_ZOOM ? '' : '0');
+  map.on('zoom', hideIfEmpty);
+  hideIfEmpty();
   return map;
 }

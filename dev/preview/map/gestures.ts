@@ -1,6 +1,6 @@
 import type { Point } from '@nestwick/contract';
 import type { LngLat, Map as MapLibre } from 'maplibre-gl';
-import type { CameraMove } from '@/services/device/mapView';
+import type { Camera, CameraMove } from '@/services/device/mapView';
 
 const HOLD_MS = 500;
 
@@ -12,13 +12,17 @@ function toPoint(position: LngLat): Point {
   return { lat, lng };
 }
 
+export const cameraOf = (map: MapLibre): Camera => ({
+  center: toPoint(map.getCenter()),
+  zoom: map.getZoom() + 1,
+});
+
 export function watchMoves(map: MapLibre, onMove: (move: CameraMove) => void) {
   // A resize moves the map too, and the glide after a wheel or a flick names no cause.
   let byWatcher = false;
   const report = (settled: boolean) => (event: { originalEvent?: unknown; byApp?: boolean }) => {
     byWatcher = !event.byApp && (byWatcher || Boolean(event.originalEvent));
-    const camera = { center: toPoint(map.getCenter()), zoom: map.getZoom() + 1 };
-    onMove({ camera, byWatcher, settled });
+    onMove({ camera: cameraOf(map), byWatcher, settled });
     if (settled) byWatcher = false;
   };
   map.on('wheel', () => (byWatcher = true));

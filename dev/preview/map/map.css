@@ -6,6 +6,12 @@
   user-select: none;
 }
 
+.preview-map .ground-overlay {
+  position: absolute;
+  pointer-events: none;
+  will-change: transform;
+}
+
 .preview-map .maplibregl-marker {
   pointer-events: none;
 }
