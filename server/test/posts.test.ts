@@ -133,6 +133,14 @@ describe('editing a post', () => {
     expect(await refusal(publish)).toBe('409 post_changed');
   });
 
+  test('won’t put notes that were written for bonds on one that has gone public since', async () => {
+    const post = await ada.savePost();
+    const addNotes = (notes) => edit(post, { notes, ifStill: { visibility: 'bonds' } });
+    await ok(addNotes('Two eggs'));
+    await ok(edit(post, { visibility: 'public' }));
+    expect(await refusal(addNotes('In the third oak from the gate'))).toBe('409 post_changed');
+  });
+
   test('changes the given fields and no others', async () => {
     const post = await ada.savePost({ notes: 'Two eggs' });
     expect(await ok(edit(post, { notes: 'Two eggs', ...ZILKER_PARK }))).toEqual(post);

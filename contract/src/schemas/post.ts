@@ -40,6 +40,12 @@ export const postChangesSchema = writableSchema
       .describe(
         'Refuses with post_changed if the post has another revision and this would change it.',
       ),
+    ifStill: z
+      .object({ visibility: z.literal('bonds'), coarsePublic: z.literal(true) })
+      .partial()
+      .describe(
+        'What the edit was written for. Refuses with post_changed if the post would show more widely.',
+      ),
   })
   .partial();
 export type PostChanges = z.infer<typeof postChangesSchema>;

@@ -22,6 +22,8 @@ export function createPool(databaseUrl: string, log: Logger, config: PoolConfig 
     options: '-c jit=off',
     max: 16,
     keepAlive: true,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: 5 * 60_000,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
     query_timeout: 35_000,

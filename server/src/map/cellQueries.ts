@@ -14,7 +14,15 @@ import {
 type LonePost = Omit<Pin, 'lat' | 'lng' | 'thumbUrl'> & { thumbKey: string | null };
 
 /** The posts that a viewer may see in one cell, at their centre. */
-export type Cell = { count: number; x: number; y: number } & (LonePost | { id: null });
+export interface Cell {
+  count: number;
+  x: number;
+  y: number;
+  lonePost: LonePost | null;
+}
+
+export const LONE_POST = `json_build_object('id', id, 'ownerId', owner_id, 'kind', kind,
+  'species', species, 'visibility', visibility, 'thumbKey', thumb_key)`;
 
 const COUNTED_PUBLIC_POSTS = `
   SELECT cell_x, cell_y, posts, sum_x::float8, sum_y::float8, sum_seq::float8 FROM map_cell
@@ -27,17 +35,14 @@ const counted = (sign: '+' | '-', spots: string) => `
   ${spots}`;
 
 const cellsFrom = (...terms: string[]) => `
-  SELECT cell.count, cell.x, cell.y, lone.*
+  SELECT count, x, y, CASE count
+    WHEN 1 THEN (SELECT ${LONE_POST} FROM visible_post($1) WHERE seq = cell.seq) END AS "lonePost"
   FROM (
     SELECT sum(posts)::integer AS count, sum(sum_seq)::bigint AS seq,
       (sum(sum_x) / sum(posts))::integer AS x, (sum(sum_y) / sum(posts))::integer AS y
     FROM (${terms.join(' UNION ALL ')}) term (cell_x, cell_y, posts, sum_x, sum_y, sum_seq)
     GROUP BY cell_x, cell_y HAVING sum(posts) > 0
-  ) cell
-  LEFT JOIN LATERAL (
-    SELECT id, owner_id AS "ownerId", kind, species, visibility, thumb_key AS "thumbKey"
-    FROM visible_post($1) WHERE cell.count = 1 AND seq = cell.seq LIMIT 1
-  ) lone ON true`;
+  ) cell`;
 
 // The public counts are the same for all; these turn them into one viewer's.
 const CORRECTIONS = [

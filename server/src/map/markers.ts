@@ -9,15 +9,14 @@ export function toMarkers(context: Parts, cells: Cell[], shift: number, bounds: 
   const view = toBoxes(bounds);
   const markers: Markers = { pins: [], clusters: [] };
 
-  for (const cell of cells.sort((a, b) => a.x - b.x || a.y - b.y)) {
-    const { count, x, y } = cell;
+  for (const { count, x, y, lonePost } of cells.sort((a, b) => a.x - b.x || a.y - b.y)) {
     const lat = y / MILLIONTHS;
     const lng = x / MILLIONTHS;
     if (count > 1) {
       const box = growToCells({ west: x, south: y, east: x, north: y }, shift);
       markers.clusters.push({ lat, lng, count, bbox: formatBbox(toBounds(box)) });
-    } else if (cell.id && view.some((part) => holds(part, x, y))) {
-      const { id, ownerId, kind, species, visibility, thumbKey } = cell;
+    } else if (lonePost && view.some((part) => holds(part, x, y))) {
+      const { id, ownerId, kind, species, visibility, thumbKey } = lonePost;
       const thumbUrl = thumbKey && mediaUrl(context, thumbKey, 'thumb');
       markers.pins.push({ id, ownerId, lat, lng, kind, species, visibility, thumbUrl });
     }

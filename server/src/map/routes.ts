@@ -18,7 +18,9 @@ async function searchBoxes<Row>(
   const isSuspended = viewer.status === 'suspended';
   if (isSuspended && from === 'bonds') return [];
   const filter = { kind, from: isSuspended ? 'mine' : from };
-  return (await Promise.all(boxes.map((box) => search(filter, box)))).flat();
+  const found = [];
+  for (const box of boxes) found.push(...(await search(filter, box)));
+  return found;
 }
 
 export const mapRoutes = (context: Context): Route[] => [

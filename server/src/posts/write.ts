@@ -7,6 +7,9 @@ import { findOwnPost, findVisiblePost } from './queries';
 import { findWhereabouts } from './whereabouts';
 import { deleteOwnPost, insertPost, updatePost } from './writeQueries';
 
+const SHOWN_WIDER =
+  'This post is now shown more widely than when you wrote this. Check it and save again.';
+
 export async function createPost(
   context: Parts,
   ownerId: string,
@@ -30,7 +33,7 @@ export async function editPost(
   context: Parts,
   ownerId: string,
   id: string,
-  { ifRevision, ...changes }: PostChanges,
+  { ifRevision, ifStill, ...changes }: PostChanges,
 ): Promise<boolean> {
   const { pool, now } = context;
   // Even where it changes nothing this takes a revision, to stop a publish still on its way.
@@ -48,6 +51,7 @@ export async function editPost(
     const isChanged = differs(entry, earlier);
     if (!isChanged && !withdraws) return true;
     if (ifRevision !== undefined && ifRevision !== revision) refuse('postChanged');
+    if (differs({ ...entry, ...ifStill }, entry)) refuse('postChanged', { message: SHOWN_WIDER });
 
     const whereabouts = await findWhereabouts(context, entry, { ...earlier, own, shared });
     const { refusal, written } = await updatePost(
