@@ -5,43 +5,52 @@ import { presentPublicProfile, type PublicProfileRow } from '../me/publicProfile
 import { mediaUrl } from '../media/urls';
 import type { Parts } from '../parts';
 
-type Time = 'observedAt' | 'createdAt' | 'updatedAt';
+export interface PostRow {
+  seq: number;
+  posterKey: string | null;
+  fields: Omit<Post, 'owner' | `${string}Url`> & { owner: PublicProfileRow };
+}
 
-export type PostRow = Omit<Post, 'owner' | `${string}Url` | Time> &
-  Record<Time, Date> & { seq: number; owner: PublicProfileRow; posterKey: string | null };
+const iso = (time: string) =>
+  `to_char(${time} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** The start of every statement whose posts go out to a viewer, who is $1. */
+/**
+ * The start of every statement whose posts go out to a viewer, who is $1. Node reads one JSON
+ * column faster than it reads 25 plain ones.
+ */
 export const selectPostsFrom = (source: string) => `
-  SELECT p.id, p.seq, p.owner_id AS "ownerId", p.kind, p.species, p.notes, p.visibility,
-    p.coarse_public AS "coarsePublic", p.lat, p.lng, p.city, p.state, p.time_zone AS "timeZone",
-    p.photo_key AS "photoKey", p.video_key AS "videoKey", p.thumb_key AS "thumbKey",
-    p.video_seconds AS "videoSeconds", p.status, p.revision,
-    p.observed_at AS "observedAt", p.created_at AS "createdAt", p.updated_at AS "updatedAt",
-    (SELECT public_profile(profile) FROM profile WHERE id = p.owner_id) AS owner,
-    (SELECT key FROM media WHERE key = p.video_key AND has_picture) AS "posterKey",
-    coalesce(tally.like_count, 0) AS "likeCount",
-    CASE WHEN tally.like_count > 0
-      THEN EXISTS (SELECT FROM post_like WHERE post_id = p.id AND user_id = $1 OFFSET 0)
-      ELSE false END AS "likedByMe",
-    CASE WHEN tally.comment_count > 0
-      THEN tally.comment_count
-        - (SELECT count(*) FROM muted_comment WHERE user_id = $1 AND post_id = p.id)
-      ELSE 0 END AS "commentCount"
+  SELECT p.seq, (SELECT key FROM media WHERE key = p.video_key AND has_picture) AS "posterKey",
+    json_build_object(
+      'id', p.id, 'ownerId', p.owner_id, 'kind', p.kind, 'species', p.species, 'notes', p.notes,
+      'visibility', p.visibility, 'coarsePublic', p.coarse_public, 'lat', p.lat, 'lng', p.lng,
+      'city', p.city, 'state', p.state, 'timeZone', p.time_zone,
+      'photoKey', p.photo_key, 'videoKey', p.video_key, 'thumbKey', p.thumb_key,
+      'videoSeconds', p.video_seconds, 'status', p.status, 'revision', p.revision,
+      'observedAt', ${iso('p.observed_at')},
+      'createdAt', ${iso('p.created_at')},
+      'updatedAt', ${iso('p.updated_at')},
+      'owner', (SELECT public_profile(profile) FROM profile WHERE id = p.owner_id),
+      'likeCount', coalesce(tally.like_count, 0),
+      'likedByMe', CASE WHEN tally.like_count > 0
+        THEN EXISTS (SELECT FROM post_like WHERE post_id = p.id AND user_id = $1 OFFSET 0)
+        ELSE false END,
+      'commentCount', CASE WHEN tally.comment_count > 0
+        THEN tally.comment_count
+          - (SELECT count(*) FROM muted_comment WHERE user_id = $1 AND post_id = p.id)
+        ELSE 0 END
+    ) AS fields
   FROM ${source} p LEFT JOIN post_tally tally ON tally.post_id = p.id`;
 
 export const SELECT_VISIBLE_POSTS = selectPostsFrom('visible_post($1)');
 
-export const presentPost = (context: Parts, { seq, posterKey, ...row }: PostRow): Post => ({
-  ...row,
-  owner: presentPublicProfile(context, row.owner),
-  photoUrl: row.photoKey && mediaUrl(context, row.photoKey, 'photo'),
-  videoUrl: row.videoKey && mediaUrl(context, row.videoKey, 'video'),
-  posterUrl: posterKey && mediaUrl(context, posterKey, 'photo'),
-  thumbUrl: row.thumbKey && mediaUrl(context, row.thumbKey, 'thumb'),
-  observedAt: row.observedAt.toISOString(),
-  createdAt: row.createdAt.toISOString(),
-  updatedAt: row.updatedAt.toISOString(),
-});
+export const presentPost = (context: Parts, { fields, posterKey }: PostRow): Post =>
+  Object.assign(fields, {
+    owner: presentPublicProfile(context, fields.owner),
+    photoUrl: fields.photoKey && mediaUrl(context, fields.photoKey, 'photo'),
+    videoUrl: fields.videoKey && mediaUrl(context, fields.videoKey, 'video'),
+    posterUrl: posterKey && mediaUrl(context, posterKey, 'photo'),
+    thumbUrl: fields.thumbKey && mediaUrl(context, fields.thumbKey, 'thumb'),
+  });
 
 /** The newest `count` posts whose seq is below `before`. */
 export interface Stretch {

@@ -19,13 +19,13 @@ export async function createPost(
   const { pool, now } = context;
   const entry = newEntry(fields, now());
   const post = { id, ownerId, ...entry, ...(await findWhereabouts(context, entry)) };
-  const { refusal, ...inserted } = await insertPost(pool, post, now());
-  if (inserted.id !== null) return inserted;
+  const inserted = await insertPost(pool, post, now());
+  if (inserted.seq !== null) return inserted;
 
   // A post that an earlier try saved is the answer, whatever would refuse a new one now.
   const saved = await findVisiblePost(pool, ownerId, id);
-  if (saved?.ownerId === ownerId) return saved;
-  return refuse(refusal ?? 'idTaken');
+  if (saved?.fields.ownerId === ownerId) return saved;
+  return refuse(inserted.refusal ?? 'idTaken');
 }
 
 /** False if the owner has no such post. */

@@ -23,6 +23,22 @@ const VALUES = `
   (SELECT seconds FROM media WHERE key = $5),
   coalesce($4, (SELECT key FROM media WHERE key = $5 AND has_picture))`;
 
+const INSERT_POST = `
+  WITH verdict AS (SELECT refusal_to_write($2, $1, $4, $5, $20, $3) AS refusal),
+    inserted AS (
+      INSERT INTO post (owner_id, id, created_at, updated_at, ${COLUMNS})
+      SELECT $1, $2, $3, $3, ${VALUES} FROM verdict WHERE refusal IS NULL
+      ON CONFLICT (id) DO NOTHING RETURNING *)
+  SELECT * FROM verdict LEFT JOIN (${selectPostsFrom('inserted')}) saved ON true`;
+
+const UPDATE_POST = `
+  WITH verdict AS (SELECT refusal_to_write($2, $1, $4, $5, NULL, $3) AS refusal),
+    updated AS (
+      UPDATE post SET (revision, updated_at, ${COLUMNS}) = (revision + 1, $21, ${VALUES})
+      FROM verdict WHERE refusal IS NULL AND owner_id = $1 AND id = $2 AND revision = $20
+      RETURNING id)
+  SELECT refusal, EXISTS (TABLE updated) AS written FROM verdict`;
+
 const valuesOf = (post: PostRecord, now: Date) => [
   ...[post.ownerId, post.id, now, post.photoKey, post.videoKey],
   ...[post.kind, post.species, post.notes, post.visibility, post.coarsePublic],
@@ -32,33 +48,14 @@ const valuesOf = (post: PostRecord, now: Date) => [
 
 /** Writes nothing if the id is in use. */
 export const insertPost = (pool: Pool, post: PostRecord, now: Date) =>
-  write<PostRow | { id: null }>(
-    pool,
-    `WITH verdict AS (SELECT refusal_to_write($2, $1, $4, $5, $20, $3) AS refusal),
-       inserted AS (
-         INSERT INTO post (owner_id, id, created_at, updated_at, ${COLUMNS})
-         SELECT $1, $2, $3, $3, ${VALUES} FROM verdict WHERE refusal IS NULL
-         ON CONFLICT (id) DO NOTHING RETURNING *)
-     SELECT * FROM verdict LEFT JOIN (${selectPostsFrom('inserted')}) saved ON true`,
-    [...valuesOf(post, now), LIMITS.freePosts],
-  );
+  write<PostRow | { seq: null }>(pool, INSERT_POST, [...valuesOf(post, now), LIMITS.freePosts]);
 
 /** Writes nothing if the post is no longer at `revision`. */
 export const updatePost = (
   pool: Pool,
   post: PostRecord & { revision: number; updatedAt: Date },
   now: Date,
-) =>
-  write(
-    pool,
-    `WITH verdict AS (SELECT refusal_to_write($2, $1, $4, $5, NULL, $3) AS refusal),
-       updated AS (
-         UPDATE post SET (revision, updated_at, ${COLUMNS}) = (revision + 1, $21, ${VALUES})
-         FROM verdict WHERE refusal IS NULL AND owner_id = $1 AND id = $2 AND revision = $20
-         RETURNING id)
-     SELECT refusal, EXISTS (TABLE updated) AS written FROM verdict`,
-    [...valuesOf(post, now), post.revision, post.updatedAt],
-  );
+) => write(pool, UPDATE_POST, [...valuesOf(post, now), post.revision, post.updatedAt]);
 
 export const deleteOwnPost = (pool: Pool, ownerId: string, id: string) =>
   write(pool, 'SELECT refusal, deleted AS written FROM delete_post($1, $2)', [id, ownerId]);
