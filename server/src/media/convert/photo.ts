@@ -8,6 +8,8 @@ const THUMB_EDGE = 480;
 
 // No file is converted twice, so a cache would only hold memory.
 sharp.cache(false);
+// Faster than Linux's default of one thread. Elsewhere it is one a core, which starves the map.
+sharp.concurrency(2);
 
 /** An upright sRGB JPEG and its thumbnail. sharp writes no metadata unless it is asked to. */
 export async function convertPhoto(bytes: Buffer, format: MediaFormat) {
@@ -16,10 +18,15 @@ export async function convertPhoto(bytes: Buffer, format: MediaFormat) {
 
   const jpeg = format === 'heic' ? await (await import('./heic')).heicToJpeg(bytes, icc) : bytes;
   // Some cameras write JPEGs that draw warnings and are whole.
-  const photo = await sharp(jpeg, { autoOrient: true, failOn: 'error' })
+  const served = sharp(jpeg, { autoOrient: true, failOn: 'error' })
     .resize(within(SERVED_PHOTO_EDGE))
     .jpeg({ quality: 84, optimiseCoding: false })
     .toBuffer();
-  const thumb = await sharp(photo).resize(within(THUMB_EDGE)).jpeg({ quality: 78 }).toBuffer();
+  // A HEIC is by now small and upright, so its thumbnail needn't wait for the photo.
+  const shrunk = sharp(format === 'heic' ? jpeg : await served)
+    .resize(within(THUMB_EDGE))
+    .jpeg({ quality: 78 })
+    .toBuffer();
+  const [photo, thumb] = await Promise.all([served, shrunk]);
   return { photo, thumb };
 }
