@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { lockOwnMedia } from '../src/media/queries';
+import { lockOwnPhoto } from '../src/media/queries';
 import { DAY, HOUR, ok, refusal, useTestServer } from './support';
 import { makeClip, makePhoto, upload } from './support/media';
 import { postWith, storedFiles } from './support/mediaChecks';
@@ -60,7 +60,7 @@ test('an old upload survives when it is being attached just as clean-up runs', a
   const key = await uploadPhoto();
   const attaching = await server.context.pool.connect();
   await attaching.query('BEGIN');
-  await lockOwnMedia(attaching, watcher.id, key, 'photo');
+  await lockOwnPhoto(attaching, watcher.id, key);
 
   await cleanUpAfter(DAY);
   await attaching.query('UPDATE profile SET photo_key = $1 WHERE id = $2', [key, watcher.id]);

@@ -3,34 +3,19 @@ import type { Pool } from 'pg';
 import { type Database, firstRow, rows, transaction } from '../database/query';
 import { refuse } from '../http/refusal';
 
-export interface OwnMedia {
-  key: string;
-  /** Null for a photo. */
-  seconds: number | null;
-  /** False for a video that came without a poster. */
-  hasPicture: boolean;
-}
-
 const UNUSED = `
   NOT EXISTS (SELECT FROM post WHERE photo_key = media.key)
   AND NOT EXISTS (SELECT FROM post WHERE video_key = media.key)
   AND NOT EXISTS (SELECT FROM profile WHERE photo_key = media.key)`;
 
 /** For the transaction that attaches a key: clean-up leaves the row alone until that ends. */
-export async function lockOwnMedia(
-  db: Database,
-  ownerId: string,
-  key: string,
-  kind: Upload['kind'],
-): Promise<OwnMedia> {
-  const media = await firstRow<OwnMedia>(
+export async function lockOwnPhoto(db: Database, ownerId: string, key: string) {
+  const photo = await firstRow(
     db,
-    `SELECT key, seconds, has_picture AS "hasPicture" FROM media
-     WHERE key = $1 AND owner_id = $2 AND kind = $3
-     FOR SHARE`,
-    [key, ownerId, kind],
+    `SELECT FROM media WHERE key = $1 AND owner_id = $2 AND kind = 'photo' FOR SHARE`,
+    [key, ownerId],
   );
-  return media ?? refuse(kind === 'photo' ? 'unknownPhoto' : 'unknownVideo');
+  if (!photo) refuse('unknownPhoto');
 }
 
 /** Gives no key if the account was deleted while its upload was arriving. */
