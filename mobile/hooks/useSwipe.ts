@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -42,10 +42,14 @@ export function useSwipe(enabled: boolean, onSwipe: (direction: SwipeDirection) 
     [enabled, offset],
   );
 
-  const act = useEffectEvent(onSwipe);
+  // Not useEffectEvent, which React never refreshes in a memo: a recycled row would act on its first post.
+  const act = useRef(onSwipe);
+  useEffect(() => {
+    act.current = onSwipe;
+  });
   useEffect(() => {
     if (!swipe?.ended) return;
-    if (swipe.ended === 'far') act(swipe.direction);
+    if (swipe.ended === 'far') act.current(swipe.direction);
     const settled = setTimeout(() => setSwipe(undefined), motion.sheet);
     return () => clearTimeout(settled);
   }, [swipe]);
