@@ -10,17 +10,22 @@ interface Question {
   icon?: Icon;
 }
 
-interface Dialogs {
-  open: (Question & { answer: (agreed: boolean) => void })[];
-  /** The last one shows the dialog: iOS can present it only from the topmost modal. */
-  hosts: string[];
+export interface OpenQuestion extends Question {
+  answer: (agreed: boolean) => void;
 }
 
-export const useDialogs = create<Dialogs>(() => ({ open: [], hosts: [] }));
+interface Dialogs {
+  open: OpenQuestion[];
+  /** The last one is on top, and shows the question. */
+  overlays: string[];
+}
 
-export function addDialogHost(id: string) {
-  useDialogs.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-  return () => useDialogs.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+export const useDialogs = create<Dialogs>(() => ({ open: [], overlays: [] }));
+
+export function addOverlay(id: string) {
+  useDialogs.setState(({ overlays }) => ({ overlays: [...overlays, id] }));
+  return () =>
+    useDialogs.setState(({ overlays }) => ({ overlays: overlays.filter((other) => other !== id) }));
 }
 
 /** Resolves true only on the `yes` button. A double tap asks once. */

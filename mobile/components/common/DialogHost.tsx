@@ -1,88 +1,22 @@
-import { useEffect } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { CautionIcon } from '@/assets/icon/common/CautionIcon';
-import { addDialogHost, useDialogs } from '@/stores/dialogs';
-import { colors, scaledStyles, space } from '@/theme';
-import { Button } from './Button';
-import { Card } from './Card';
-import { Text } from './Text';
+import { Modal } from 'react-native';
+import { useDialogs } from '@/stores/dialogs';
+import { Dialog } from './Dialog';
 
-interface Props {
-  hostId: string;
-}
-
-export function DialogHost({ hostId }: Props) {
-  const styles = useStyles();
-
-  useEffect(() => addDialogHost(hostId), [hostId]);
-  const question = useDialogs(({ hosts, open }) => (hosts.at(-1) === hostId ? open[0] : undefined));
+/** Shows the open question while there is no overlay to show it. */
+export function DialogHost() {
+  const question = useDialogs(({ overlays, open }) =>
+    overlays.length === 0 ? open[0] : undefined,
+  );
   if (!question) return null;
-
-  const {
-    icon: Glyph = CautionIcon,
-    title,
-    text,
-    yes,
-    no = 'Cancel',
-    destructive,
-    answer,
-  } = question;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
+      aria-label={question.title}
+      onRequestClose={() => question.answer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <Card style={styles.dialog}>
-          <Glyph size={30} color={destructive ? colors.danger : colors.blue} />
-          <Text role="heading" variant="title" centered style={styles.wide}>
-            {title}
-          </Text>
-          <Text variant="secondary" color="muted" centered style={styles.wide}>
-            {text}
-          </Text>
-          <View style={styles.buttons}>
-            <Button
-              small
-              label={no}
-              look={destructive ? 'primary' : 'outline'}
-              onPress={() => answer(false)}
-              style={styles.button}
-            />
-            <Button
-              small
-              label={yes}
-              look={destructive ? 'danger' : 'primary'}
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
-          </View>
-        </Card>
-      </ScrollView>
+      <Dialog question={question} />
     </Modal>
   );
 }
-
-const useStyles = scaledStyles(({ size }) => ({
-  scrim: { backgroundColor: colors.scrim },
-  centre: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: size(space.gutter),
-  },
-  dialog: { width: size(316), alignItems: 'center', gap: size(8), paddingTop: size(20) },
-  wide: { alignSelf: 'stretch' },
-  buttons: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: size(10),
-    marginTop: size(10),
-  },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-}));

@@ -1,9 +1,9 @@
-import { type ReactNode, useId } from 'react';
-import { Modal } from 'react-native';
+import { type ReactNode, useEffect, useId } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useDialogs } from '@/stores/dialogs';
-import { DialogHost } from './DialogHost';
+import { addOverlay, useDialogs } from '@/stores/dialogs';
+import { Dialog } from './Dialog';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -12,28 +12,40 @@ interface Props {
   children: ReactNode;
 }
 
-/** Covers the screen while mounted. A modal is a window of its own, so it needs its own hosts. */
+/**
+ * Covers the screen while mounted. It draws questions and toasts itself, because iOS can lose
+ * track of a modal that closes under another.
+ */
 export function Overlay({ label, onClose, children }: Props) {
   const id = useId();
-  const covered = useDialogs(
-    ({ hosts, open }) => hosts.includes(id) && (hosts.at(-1) !== id || open.length > 0),
-  );
+  useEffect(() => addOverlay(id), [id]);
+  const covered = useDialogs(({ overlays }) => overlays.includes(id) && overlays.at(-1) !== id);
+  const question = useDialogs(({ open }) => (covered ? undefined : open[0]));
+
   return (
     <Modal
-      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-hidden={covered}
+      aria-label={question?.title ?? label}
+      onRequestClose={question ? () => question.answer(false) : onClose}
     >
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          {children}
-          <DialogHost hostId={id} />
+          <View aria-hidden={!!question} style={styles.fill}>
+            {children}
+          </View>
+          {question && (
+            <View style={StyleSheet.absoluteFill}>
+              <Dialog question={question} />
+            </View>
+          )}
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

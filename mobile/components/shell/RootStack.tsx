@@ -32,7 +32,7 @@ export function RootStack() {
             <Stack.Screen name="(member)" />
           </Stack.Protected>
         </Stack>
-        <DialogHost hostId="root" />
+        <DialogHost />
         <ToastHost />
       </QueryClientProvider>
     </GestureHandlerRootView>
