@@ -4,16 +4,18 @@ import { phonePosition } from '@/services/device/phonePosition';
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
 
-it('takes no for an answer, and asks only someone who was never asked', async () => {
-  Location.getForegroundPermissionsAsync
-    .mockResolvedValueOnce({ status: 'denied', granted: false })
-    .mockResolvedValueOnce({ status: 'undetermined', granted: false });
+it('asks once a launch, and notices access given later in Settings', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  expect([await phonePosition.requestAccess(), await phonePosition.requestAccess()]).toEqual([
+    false,
+    false,
+  ]);
 
-  expect(await phonePosition.requestAccess()).toBe(false);
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await phonePosition.requestAccess()).toBe(true);
   expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });

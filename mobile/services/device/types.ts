@@ -23,7 +23,7 @@ export interface Fix extends Point {
 }
 
 export interface PositionSource {
-  /** Asks only if the system has no answer yet. */
+  /** Asks at most once a launch. */
   requestAccess(): Promise<boolean>;
   /** Reports each new fix until the returned function is called. */
   watch(onFix: (fix: Fix) => void): () => void;
