@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { mayAddPost } from '@/lib/posts/allowance';
 import { startNewPost } from '@/lib/posts/editing';
@@ -6,7 +6,7 @@ import type { Fix } from '@/services/device/types';
 import { services } from '@/services/services';
 
 const PATIENCE_MS = 3000;
-const ROUGHEST_METERS = 100;
+const ROUGHEST_METERS = 30;
 
 async function goodFixSoon(): Promise<Fix | null> {
   const { position } = services();
@@ -25,6 +25,7 @@ async function goodFixSoon(): Promise<Fix | null> {
 /** Opens the editor where the watcher stands, or the crosshair if that can't be known quickly. */
 export function useAddPostHere() {
   const [locating, setLocating] = useState(false);
+  const navigation = useNavigation();
   const underWay = useRef(false);
 
   async function locateAndOpen() {
@@ -32,6 +33,7 @@ export function useAddPostHere() {
     setLocating(true);
     const fix = await goodFixSoon().catch(() => null);
     setLocating(false);
+    if (!navigation.isFocused()) return;
     if (fix) await startNewPost(fix);
     else router.navigate('/pin');
   }

@@ -1,16 +1,25 @@
+import { compact } from 'es-toolkit/array';
 import { throttle } from 'es-toolkit/function';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { cacheOwnPost, dropCachedPosts, refetchPosts } from '@/lib/cache/postCache';
+import {
+  cacheOwnPost,
+  dropCachedPosts,
+  refetchPosts,
+  restartJournalFetch,
+} from '@/lib/cache/postCache';
 import { queryClient } from '@/lib/cache/queryClient';
 import { startSender } from '@/lib/outbox/sender';
 import { submitDraft } from '@/lib/posts/editing';
 import { ensurePremium } from '@/lib/premium/ensurePremium';
 import { refreshEntitlement } from '@/lib/premium/refreshEntitlement';
 import { PROFILE_QUERY } from '@/lib/session/profile';
+import { doWithout } from '@/lib/storage/shelf';
+import { removeUnusedFiles } from '@/lib/storage/unusedFiles';
 import { toastError } from '@/lib/toast';
 import { onBackOnline } from '@/stores/connection';
 import { awaitsPremium, type Refusal, useDrafts } from '@/stores/drafts';
+import { type Queued, useOutbox } from '@/stores/outbox';
 import { useMe } from '@/stores/session';
 
 const REFRESH_EVERY_MS = 1000;
@@ -26,6 +35,15 @@ async function explain({ code, message, field }: Refusal, draftId: string | null
 function sendWhatAwaitedPremium() {
   for (const draft of Object.values(useDrafts.getState()).filter(awaitsPremium))
     submitDraft(draft).catch(toastError);
+}
+
+/** The small previews stay until the next launch, since a screen may still show them. */
+function freeSentFiles(outbox: Record<string, Queued>, before: Record<string, Queued>) {
+  const finished = Object.values(before).filter(({ base }) => !outbox[base.id]);
+  const files = compact(
+    finished.flatMap(({ changes }) => [changes.photo?.file, changes.video?.file]),
+  );
+  if (files.length > 0) removeUnusedFiles(files).catch(doWithout);
 }
 
 /** Sends the upload queue for as long as a watcher is signed in. */
@@ -44,10 +62,12 @@ export function useOutboxSender() {
     const sender = startSender({
       onSaved(post) {
         cacheOwnPost(post);
+        void restartJournalFetch();
         refresh();
       },
       onDeleted(id) {
         dropCachedPosts((post) => post.id === id);
+        void restartJournalFetch();
         refresh();
       },
       onRefused(refusal, draftId) {
@@ -56,6 +76,7 @@ export function useOutboxSender() {
       },
       recheckPremium: refreshEntitlement,
     });
+    const stopFreeing = useOutbox.subscribe(freeSentFiles);
     const stopWatchingConnection = onBackOnline(sender.retryNow);
     const foreground = AppState.addEventListener(
       'change',
@@ -65,6 +86,7 @@ export function useOutboxSender() {
     return () => {
       sender.stop();
       refresh.cancel();
+      stopFreeing();
       stopWatchingConnection();
       foreground.remove();
     };

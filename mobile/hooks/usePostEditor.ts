@@ -5,11 +5,12 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { mayAddPost, mayWrite } from '@/lib/posts/allowance';
 import { submitDraft } from '@/lib/posts/editing';
 import { netChanges, problemsWith } from '@/lib/posts/editorRules';
+import { useOpenEdit } from '@/lib/posts/interruptedEdit';
 import { type Changes, namesIn, type PostEdit, withChanges } from '@/lib/posts/postEdit';
 import { askToPublish, askToShowExactNest, isExactPublicNest } from '@/lib/posts/sharing';
 import { ensurePremium } from '@/lib/premium/ensurePremium';
 import { toast, toastError } from '@/lib/toast';
-import { changeDraft, discardDraft, useDrafts } from '@/stores/drafts';
+import { addToDraft, discardDraft, useDrafts } from '@/stores/drafts';
 import { rememberSpecies } from '@/stores/recentSpecies';
 
 /**
@@ -22,6 +23,7 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
   const [touched, setTouched] = useState<Changes>({});
   const [tried, setTried] = useState(false);
   const saving = useRef(false);
+  const exactAgreed = useRef(false);
 
   const chosen = { ...found, ...drafted, ...touched };
   const { species, lat, lng } = chosen;
@@ -35,15 +37,14 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
 
   useEffect(() => () => void leaveDraft(id, saving.current), [id]);
 
+  useEffect(() => {
+    useOpenEdit.setState({ edit: { base, onServer } });
+    return () => useOpenEdit.setState({ edit: null });
+  }, [base, onServer]);
+
   function apply(delta: Changes) {
     setTouched((current) => ({ ...current, ...delta }));
-    changeDraft(id, (draft) => ({
-      base,
-      onServer,
-      ...draft,
-      changes: { ...draft?.changes, ...delta },
-      savedAt: Date.now(),
-    })).catch(toastError);
+    addToDraft({ base, onServer }, delta).catch(toastError);
   }
 
   async function change(wanted: Changes) {
@@ -51,11 +52,15 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
     const delta =
       post.coarsePublic === chosen.coarsePublic ? wanted : { coarsePublic: true, ...wanted };
     if (isExactPublicNest(post) || !isExactPublicNest({ ...post, ...delta })) return apply(delta);
-    apply((await askToShowExactNest()) ? delta : { ...delta, coarsePublic: true });
+    exactAgreed.current = await askToShowExactNest();
+    apply(exactAgreed.current ? delta : { ...delta, coarsePublic: true });
   }
 
   async function maySend() {
     if (!mayWrite() || (changes.video && !(await ensurePremium('video')))) return false;
+    // A draft can hold this choice from long ago, or from when the post was bonds only.
+    const exposesNest = isExactPublicNest(post) && !isExactPublicNest(found);
+    if (exposesNest && !exactAgreed.current && !(await askToShowExactNest())) return false;
     if (onServer !== 'yes') return mayAddPost();
     return found.visibility === 'public' || post.visibility === 'bonds' || askToPublish(post);
   }
@@ -63,9 +68,11 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
   /** Resolves with the fields at fault, if that is what stopped it. */
   async function save(): Promise<string[]> {
     setTried(true);
-    const atFault = Object.keys(problemsWith(post));
+    const atFault = Object.keys(problemsWith(post, found));
     if (atFault.length > 0 || saving.current) return atFault;
     saving.current = true;
+    // From here on this Save sends the draft, and a purchase on the way must not send it too.
+    apply({});
     try {
       saving.current = await maySend();
       if (saving.current) await send();
@@ -85,7 +92,14 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
     router.dismissTo(`/post/${id}`);
   }
 
-  return { post, changes, sensitive, problems: tried ? problemsWith(post) : {}, change, save };
+  return {
+    post,
+    changes,
+    sensitive,
+    problems: tried ? problemsWith(post, found) : {},
+    change,
+    save,
+  };
 }
 
 async function leaveDraft(id: string, saved: boolean) {

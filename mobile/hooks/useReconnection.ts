@@ -1,7 +1,7 @@
 import { endpoints } from '@nestwick/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { isJournal } from '@/lib/cache/postCache';
 import { queryClient } from '@/lib/cache/queryClient';
@@ -37,16 +37,19 @@ export function useReconnection() {
   }, []);
 
   const offline = useOffline();
+  const wait = useRef(FIRST_WAIT_MS);
   useEffect(() => {
-    if (!offline) return;
     let timer: ReturnType<typeof setTimeout>;
-    const probeAfter = (wait: number) => {
+    function probeLater() {
       timer = setTimeout(() => {
+        wait.current = Math.min(wait.current * 2, LONGEST_WAIT_MS);
         void probe();
-        probeAfter(Math.min(wait * 2, LONGEST_WAIT_MS));
-      }, wait);
-    };
-    probeAfter(FIRST_WAIT_MS);
+        probeLater();
+      }, wait.current);
+    }
+    // Only a connection that lasts resets the wait, or one failing route would retry every second.
+    if (offline) probeLater();
+    else timer = setTimeout(() => (wait.current = FIRST_WAIT_MS), LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [offline]);
 }

@@ -1,6 +1,7 @@
-import { LIMITS, needsTrimming } from '@nestwick/contract';
+import { needsTrimming } from '@nestwick/contract';
 import { useState } from 'react';
 import { explainDenial } from '@/lib/media/explainDenial';
+import { keptPartOf } from '@/lib/media/keptPart';
 import { pickingProblem } from '@/lib/media/rules';
 import { ensurePremium } from '@/lib/premium/ensurePremium';
 import type { LocalVideo, MediaSource, PickedClip } from '@/services/device/media';
@@ -18,10 +19,8 @@ export function useVideoPicker(onPicked: (video: LocalVideo) => void) {
   const [step, setStep] = useState<Step | null>(null);
   const fail = (error: unknown) => setStep({ problem: pickingProblem(error, 'video') });
 
-  async function attach({ file, seconds }: PickedClip, trimStart: number) {
-    const poster = await services().mediaPicker.posterOf(file, trimStart);
-    const kept = Math.max(1, Math.min(LIMITS.videoSeconds, Math.round(seconds - trimStart)));
-    onPicked({ file, poster, trimStart, seconds: kept });
+  async function attach(clip: PickedClip, trimStart: number) {
+    onPicked(await keptPartOf(clip, trimStart));
     setStep(null);
   }
 

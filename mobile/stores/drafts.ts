@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { namesIn, type PostEdit } from '@/lib/posts/postEdit';
+import { type Changes, namesIn, type PostEdit } from '@/lib/posts/postEdit';
 import { recordStore } from '@/lib/storage/recordStore';
 import { useOutbox } from './outbox';
 
@@ -8,13 +8,14 @@ export interface Refusal {
   code: string;
   message: string;
   field?: string;
-  at: number;
 }
 
 export interface Draft extends PostEdit {
   savedAt: number;
   /** Why the server turned it down, if it came back from the queue. */
   refusal?: Refusal;
+  /** It holds just what the watcher saved, and nothing that they have only tried in the editor. */
+  asRefused?: boolean;
 }
 
 export const {
@@ -22,6 +23,16 @@ export const {
   open: openDrafts,
   change: changeDraft,
 } = recordStore<Draft>('drafts');
+
+export const addToDraft = ({ base, onServer }: Omit<PostEdit, 'changes'>, changes: Changes) =>
+  changeDraft(base.id, (draft) => ({
+    base,
+    onServer,
+    ...draft,
+    changes: { ...draft?.changes, ...changes },
+    savedAt: Date.now(),
+    asRefused: false,
+  }));
 
 export const discardDraft = (id: string) => changeDraft(id, () => undefined);
 
@@ -37,5 +48,5 @@ export async function dropDraftsAlreadyQueued() {
 }
 
 /** Refused for want of Premium and untouched since, so it can go again with no second look. */
-export const awaitsPremium = ({ refusal, savedAt }: Draft) =>
-  refusal?.code === 'premium_required' && refusal.at === savedAt;
+export const awaitsPremium = ({ refusal, asRefused = false }: Draft) =>
+  refusal?.code === 'premium_required' && asRefused;

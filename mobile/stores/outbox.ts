@@ -1,6 +1,7 @@
 import type { Post } from '@nestwick/contract';
 import { union } from 'es-toolkit/array';
 import { create } from 'zustand';
+import { hidingPart } from '@/lib/outbox/plan';
 import { type ChangeName, namesIn, type PostEdit, privacyOf } from '@/lib/posts/postEdit';
 import { recordStore } from '@/lib/storage/recordStore';
 import type { FileName } from '@/services/device/media';
@@ -58,7 +59,8 @@ export const queueSave = (edit: PostEdit) =>
     };
   });
 
-const deletion = (edit: PostEdit) => (edit.onServer === 'no' ? undefined : entry('delete', edit));
+const deletion = (edit: PostEdit) =>
+  edit.onServer === 'no' ? undefined : { ...edit, ...entry('delete', edit) };
 
 export const queueDelete = (post: Post) =>
   changeQueued(post.id, (queued) =>
@@ -67,15 +69,12 @@ export const queueDelete = (post: Post) =>
     ),
   );
 
-/** Gives up the queued edit of a post that the server has, and undoes a publish that may have arrived. */
+/** Gives up the queued edit of a post, but for what hides it. A publish that may have arrived is undone. */
 export const dropQueuedChanges = (id: string) =>
   changeQueued(id, (queued) => {
     if (queued?.onServer !== 'yes') return queued;
-    return queued.mayBeExposed
-      ? {
-          ...queued,
-          changes: privacyOf(queued.base),
-          editedSinceSent: ['visibility', 'coarsePublic'],
-        }
+    const changes = { ...(queued.mayBeExposed && privacyOf(queued.base)), ...hidingPart(queued) };
+    return namesIn(changes).length > 0
+      ? { ...queued, changes, editedSinceSent: namesIn(changes) }
       : undefined;
   });

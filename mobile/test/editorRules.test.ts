@@ -27,7 +27,7 @@ describe('before saving', () => {
       observedAt: '2026-05-03T15:00:00Z',
     };
 
-    expect(problemsWith({ ...post, ...faulty }, NOW)).toEqual({
+    expect(problemsWith({ ...post, ...faulty }, post, NOW)).toEqual({
       species: 'Species is required.',
       notes: 'Notes can have at most 2000 characters.',
       photoKey: 'Add a photo or a video.',
@@ -37,7 +37,7 @@ describe('before saving', () => {
   });
 
   it('counts an emoji as one character, after trimming', () => {
-    expect(problemsWith({ ...post, notes: ` ${'🥚'.repeat(2000)}\n` }, NOW)).toEqual({});
+    expect(problemsWith({ ...post, notes: ` ${'🥚'.repeat(2000)}\n` }, post, NOW)).toEqual({});
   });
 
   it('sends only what differs, with precision beside public and longitude beside latitude', () => {

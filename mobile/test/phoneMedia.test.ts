@@ -2,8 +2,11 @@ import { LIMITS } from '@nestwick/contract';
 import { File, Paths } from 'expo-file-system';
 import * as system from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
+import { recoverPicture, useOpenEdit } from '@/lib/posts/interruptedEdit';
 import { phoneFiles } from '@/services/device/phoneFiles';
 import { phoneMediaPicker } from '@/services/device/phoneMediaPicker';
+import { provideServices } from '@/services/services';
+import { openDrafts, useDrafts } from '@/stores/drafts';
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-file-system', () => jest.requireActual('expo-file-system'));
@@ -12,6 +15,7 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 
@@ -49,6 +53,7 @@ function offer(name, head, { size = head.length, ...asset } = {}) {
     assets: [{ uri: file.uri, width: 3000, height: 4000, ...asset }],
   };
   system.launchCameraAsync.mockResolvedValue(result);
+  system.getPendingResultAsync.mockResolvedValue(result);
   system.launchImageLibraryAsync.mockResolvedValue(result);
   return file;
 }
@@ -68,6 +73,16 @@ describe('picking a photo on a phone', () => {
       .mockResolvedValueOnce({ canceled: true, assets: null });
     expect(await phoneMediaPicker.pickPhoto('library')).toEqual({ outcome: 'denied' });
     expect(await phoneMediaPicker.pickPhoto('library')).toEqual({ outcome: 'cancelled' });
+  });
+
+  test('a photo taken while Android closed the app joins the draft that was open', async () => {
+    provideServices({ mediaPicker: phoneMediaPicker });
+    await openDrafts('ada');
+    useOpenEdit.setState({ edit: { base: { id: 'nest' }, onServer: 'no' } });
+    offer('IMG_0.jpg', JPEG);
+
+    expect(await recoverPicture()).toBe('nest');
+    expect(await phoneFiles.list()).toContain(useDrafts.getState().nest.changes.photo.file);
   });
 
   test('a HEIC is kept as it is, and outlasts the picker’s cache', async () => {

@@ -159,6 +159,38 @@ test('cancelling a publish that may have arrived hides the post again, and says 
   expect(await journal()).toMatchObject([{ visibility: 'bonds' }]);
 });
 
+test('notes written for bonds don’t land on a post that another device has published', async () => {
+  const id = await uploaded();
+  await ok(watcher.patch(`/posts/${id}`, { visibility: 'public' }));
+  await device.edit(id, { notes: 'Third oak past the gate' });
+  await device.drain();
+
+  expect(await journal()).toMatchObject([{ notes: '' }]);
+  expect(device.drafts()[id].refusal.message).toMatch('shown more widely');
+});
+
+test('rounding is restored after an exact publish whose reply was lost', async () => {
+  const id = await uploaded();
+  device.fateOf = () => (sent('patch /posts') === 1 ? FATES.replyLost : FATES.dropped);
+  await device.edit(id, { visibility: 'public', coarsePublic: false });
+  await device.runUntil(() => sent('patch /posts') >= 2);
+  await device.edit(id, { visibility: 'public', coarsePublic: true });
+  expect(device.exposureOf(id)).toBe('May still be exact');
+  await mendNetworkAndDrain();
+
+  expect(await journal()).toMatchObject([{ visibility: 'public', coarsePublic: true }]);
+});
+
+test('cancelling an edit keeps the part of it that hides the post', async () => {
+  const id = await uploaded({ visibility: 'public', coarsePublic: true });
+  device.fateOf = () => FATES.dropped;
+  await device.edit(id, { visibility: 'bonds', notes: 'Never mind' });
+  await device.cancelChanges(id);
+  await mendNetworkAndDrain();
+
+  expect(await journal()).toMatchObject([{ visibility: 'bonds', notes: '' }]);
+});
+
 test('a photo that the server cleaned away while its post waited is sent again', async () => {
   only('post /posts', FATES.dropped);
   await device.save();

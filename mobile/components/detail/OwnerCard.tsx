@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { SpotInNotesNotice } from '@/components/post/SpotInNotesNotice';
 import { goBack } from '@/lib/navigation';
+import { isCancellable } from '@/lib/outbox/plan';
 import { openEditor } from '@/lib/posts/editing';
 import {
   cancelUpload,
@@ -62,7 +63,9 @@ export function OwnerCard({ post, queued }: Props) {
           style={styles.button}
         />
       </View>
-      {queued && <Button small look="quiet" label="Cancel upload" onPress={() => cancel(queued)} />}
+      {queued && isCancellable(queued) && (
+        <Button small look="quiet" label="Cancel upload" onPress={() => cancel(queued)} />
+      )}
     </Card>
   );
 }

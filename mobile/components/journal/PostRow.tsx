@@ -9,6 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { StatusBadges } from '@/components/post/StatusBadges';
 import { useSwipe } from '@/hooks/useSwipe';
 import { openPost } from '@/lib/navigation';
+import { isCancellable } from '@/lib/outbox/plan';
 import { cancelUpload, deleteOwnPost, toggleVisibility } from '@/lib/posts/ownerActions';
 import type { Queued } from '@/stores/outbox';
 import { colors, radius, scaledStyles } from '@/theme';
@@ -47,7 +48,7 @@ export const PostRow = memo(function PostRow({ post, queued, onMenu }: Props) {
               style={styles.menu}
             />
           )}
-          {queued && !leaving && (
+          {queued && isCancellable(queued) && (
             <Button
               small
               look="outline"

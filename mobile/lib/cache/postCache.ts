@@ -106,23 +106,22 @@ export function dropCachedPosts(matches: (post: Pin) => boolean) {
   rewrite<Post | undefined>(postKeys.one(), (post) => (post && matches(post) ? undefined : post));
 }
 
-/**
- * Fetches again what is on screen, and abandons replies under way, which may predate a change.
- * The journal can be long, and saves already keep it current, so it is left alone when at rest.
- */
-export async function refetchPosts() {
-  const cache = queryClient.getQueryCache();
+async function refetchAfresh(isOutdated: (query: Query) => boolean) {
   const outdated = new Set(
-    cache.findAll({
-      queryKey: postKeys.all,
-      predicate: (query) =>
-        !isJournal(query) || !query.state.data || query.state.fetchStatus !== 'idle',
-    }),
+    queryClient.getQueryCache().findAll({ queryKey: postKeys.all, predicate: isOutdated }),
   );
   const filters = { predicate: (query: Query) => outdated.has(query) };
-  // Invalidating restarts a fetch only where there is data already.
-  await queryClient.cancelQueries({
-    predicate: (query) => outdated.has(query) && !query.state.data,
-  });
+  await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
+
+// The journal can be long, and saves keep it current, so it is left alone when at rest.
+const isJournalUnderWay = (query: Query) =>
+  isJournal(query) && (!query.state.data || query.state.fetchStatus !== 'idle');
+
+/** A reply already under way may predate a save, and would undo it on screen. */
+export const restartJournalFetch = () => refetchAfresh(isJournalUnderWay);
+
+/** Fetches again what is on screen, and abandons replies under way. */
+export const refetchPosts = () =>
+  refetchAfresh((query) => !isJournal(query) || isJournalUnderWay(query));

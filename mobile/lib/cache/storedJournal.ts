@@ -47,14 +47,11 @@ export async function restoreJournal(accountId: string) {
   return async function storeJournal() {
     const journal = queryClient.getQueryData<PostPages>(JOURNAL_KEY);
     if (!journal || journal === lastSeen) return;
-    lastSeen = journal;
-    const before = written;
-    written = fitJournal(journal.pages, services().journalRoom);
+    const pages = fitJournal(journal.pages, services().journalRoom);
     await Promise.all([
-      ...before
-        .slice(written.length)
-        .map((_, index) => stored.remove(String(written.length + index))),
-      ...written.map((page, index) => page !== before[index] && stored.write(String(index), page)),
+      ...written.slice(pages.length).map((_, index) => stored.remove(String(pages.length + index))),
+      ...pages.map((page, index) => page !== written[index] && stored.write(String(index), page)),
     ]);
+    [lastSeen, written] = [journal, pages];
   };
 }

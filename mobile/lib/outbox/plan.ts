@@ -1,7 +1,7 @@
 import { type NewPost, type Post, type PostChanges, postFieldsSchema } from '@nestwick/contract';
 import { pick } from 'es-toolkit/object';
 import type { Queued } from '@/stores/outbox';
-import { privacyOf } from '../posts/postEdit';
+import { namesIn, privacyOf, withoutSharing } from '../posts/postEdit';
 
 const FIELD_NAMES = postFieldsSchema.keyof().options;
 const CONTENT_NAMES = [...FIELD_NAMES, 'photoKey', 'videoKey'] as const;
@@ -15,13 +15,16 @@ export function nextUpload({ action, changes: { photo, video }, mediaKeys }: Que
 }
 
 /** The part of an edit that shows the post to fewer people, or less exactly. */
-export function hidingPart({ base, changes, mayBeExposed }: Queued): PostChanges | null {
+export function hidingPart({ base, changes, mayBeExposed }: Queued) {
   const part = privacyOf(changes);
-  const hides = part.visibility
-    ? base.visibility === 'public' || mayBeExposed
-    : part.coarsePublic && base.visibility === 'public' && (!base.coarsePublic || mayBeExposed);
-  return hides ? part : null;
+  const hides = base.visibility === 'public' && (part.visibility || !base.coarsePublic);
+  return (hides || mayBeExposed) && namesIn(part).length > 0 ? part : null;
 }
+
+/** Hiding a post is never cancelled: showing it again has a question of its own. */
+export const isCancellable = (queued: Queued) =>
+  queued.action === 'save' &&
+  (!hidingPart(queued) || namesIn(withoutSharing(queued.changes)).length > 0);
 
 export const widens = ({ base, changes }: Queued) =>
   (changes.visibility === 'public' && base.visibility === 'bonds') ||
@@ -47,6 +50,7 @@ export function updateOf(queued: Queued): PostChanges {
     ...pick(changes, FIELD_NAMES),
     ...mediaKeysOf(queued),
     ...(exposes && { ifRevision: base.revision }),
+    ifStill: privacyOf({ ...base, ...changes }),
   };
 }
 

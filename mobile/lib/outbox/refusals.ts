@@ -2,7 +2,7 @@ import { ApiError } from '@/services/api/apiError';
 import { changeDraft } from '@/stores/drafts';
 import { changeQueued, type Queued } from '@/stores/outbox';
 import { blankPost } from '../posts/blankPost';
-import { namesIn, type PostEdit } from '../posts/postEdit';
+import { namesIn, type PostEdit, withoutSharing } from '../posts/postEdit';
 import { fieldsOf } from './plan';
 import type { Sending } from './sending';
 
@@ -27,7 +27,7 @@ export async function handleFailure(error: unknown, tried: Queued, sending: Send
   if (error.code === 'premium_required' && (await sending.recheckPremium())) throw error;
   if (sending.signal.aborted) return;
 
-  const refusal = { code: error.code, message: error.message, field: error.field, at: Date.now() };
+  const refusal = { code: error.code, message: error.message, field: error.field };
   const gone = ID_IS_SPENT.includes(error.code);
   let draftId: string | null | undefined;
   await changeQueued(id, async (current) => {
@@ -41,7 +41,8 @@ export async function handleFailure(error: unknown, tried: Queued, sending: Send
         onServer,
         changes: { ...changes, ...open?.changes },
         refusal,
-        savedAt: refusal.at,
+        asRefused: !open,
+        savedAt: Date.now(),
       }));
     }
     draftId = kept?.base.id ?? null;
@@ -54,7 +55,7 @@ export async function handleFailure(error: unknown, tried: Queued, sending: Send
 
 /** What was written for a post since deleted elsewhere can still be saved as a new one. */
 function underNewId({ base, changes }: PostEdit): PostEdit | null {
-  const { visibility, coarsePublic, ...content } = changes;
+  const content = withoutSharing(changes);
   if (namesIn(content).length === 0) return null;
   const blank = blankPost(base.owner, base, base.timeZone);
   return {

@@ -27,12 +27,10 @@ export function startSender(hooks: SenderHooks) {
       .filter(nextUpload)
       .map((queued) => task(queued, uploadNextFile));
   const writes = () =>
-    oldestFirst()
-      .flatMap((queued) => {
-        const next = nextWrite(queued);
-        return next ? { ...task(queued, next.write), urgent: next.urgent } : [];
-      })
-      .sort((a, b) => Number(b.urgent) - Number(a.urgent));
+    oldestFirst().flatMap((queued) => {
+      const next = nextWrite(queued);
+      return next ? { ...task(queued, next.write), urgent: next.urgent } : [];
+    });
 
   const lanes = [writes, uploads].map((tasks) => startLane(tasks, running.signal));
   const work = () => lanes.forEach((lane) => lane.work());

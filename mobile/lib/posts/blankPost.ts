@@ -1,4 +1,5 @@
 import type { Point, Post, PublicProfile } from '@nestwick/contract';
+import { trueNow } from '../clock';
 import { newId } from '../newId';
 
 /** A post that exists only on this device has revision 0. It starts as bonds only. */
@@ -7,7 +8,7 @@ export function blankPost(
   { lat, lng }: Point,
   timeZone: string,
 ): Post {
-  const now = new Date().toISOString();
+  const now = new Date(trueNow()).toISOString();
   return {
     id: newId(),
     ownerId: id,

@@ -1,14 +1,18 @@
 import { LIMITS, type Post, postFieldsSchema, REFUSALS } from '@nestwick/contract';
 import { isInUs } from '@nestwick/contract/places';
 import { pick } from 'es-toolkit/object';
+import { trueNow } from '../clock';
 import { fieldErrors } from '../fieldErrors';
 import { type ChangeName, type Changes, hasPhoto, hasVideo, namesIn } from './postEdit';
 
 /** What the server would refuse, by field, so that it is mended at the nest and not hours later. */
-export function problemsWith(post: Post, now = Date.now()) {
+export function problemsWith(post: Post, found: Post, now = trueNow()) {
   const problems = fieldErrors(postFieldsSchema.safeParse(post).error);
   if (!hasPhoto(post) && !hasVideo(post)) problems.photoKey = REFUSALS.mediaRequired.message;
-  if (Date.parse(post.observedAt) > now + LIMITS.clockSkewMs)
+  if (
+    post.observedAt !== found.observedAt &&
+    Date.parse(post.observedAt) > now + LIMITS.clockSkewMs
+  )
     problems.observedAt = REFUSALS.futureDate.message;
   if (!isInUs(post)) problems.lat = REFUSALS.outsideArea.message;
   return problems;

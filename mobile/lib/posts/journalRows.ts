@@ -17,11 +17,14 @@ export function journalRows(
   outbox: Record<string, Queued>,
   drafts: Record<string, Draft>,
 ): JournalRow[] {
-  const listed = new Set(posts.map(({ id }) => id));
+  const listed = new Map(posts.map((post) => [post.id, post]));
   const unlisted = Object.values(outbox).filter(({ base }) => !listed.has(base.id));
   return [
     ...orderBy(Object.values(drafts), ['savedAt'], ['desc']).map((draft) => ({
-      post: withChanges(draft.base, { ...outbox[draft.base.id]?.changes, ...draft.changes }),
+      post: withChanges(listed.get(draft.base.id) ?? draft.base, {
+        ...outbox[draft.base.id]?.changes,
+        ...draft.changes,
+      }),
       draft,
     })),
     ...orderBy(unlisted, ['queuedAt'], ['desc']).map((queued) => ({

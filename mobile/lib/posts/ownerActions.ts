@@ -2,11 +2,11 @@ import type { Post } from '@nestwick/contract';
 import { removePositionsFromText } from '@nestwick/contract/places';
 import { BinIcon } from '@/assets/icon/common/BinIcon';
 import { ask } from '@/stores/dialogs';
-import { discardDraft } from '@/stores/drafts';
+import { changeDraft, discardDraft } from '@/stores/drafts';
 import { dropQueuedChanges, type Queued, queueDelete, queueSave } from '@/stores/outbox';
 import { toastError } from '../toast';
 import { mayWrite } from './allowance';
-import type { Changes } from './postEdit';
+import { type Changes, withoutSharing } from './postEdit';
 import { askToPublish, notesGiveSpotAway, SPOT_IN_NOTES } from './sharing';
 
 export const changeOwnPost = (post: Post, changes: Changes) =>
@@ -27,12 +27,23 @@ async function changesToPublish(post: Post): Promise<Changes | null> {
   return (await askToPublish(published)) ? changes : null;
 }
 
+let isToggling = false;
+
 /** Hiding is at once. Publishing asks first, and is always approximate. */
 export async function toggleVisibility(post: Post) {
-  if (!mayWrite()) return;
+  // A double tap would interleave two sets of questions.
+  if (isToggling || !mayWrite()) return;
+  isToggling = true;
   const changes: Changes | null =
     post.visibility === 'public' ? { visibility: 'bonds' } : await changesToPublish(post);
-  if (changes) await changeOwnPost(post, changes);
+  isToggling = false;
+  if (!changes) return;
+  await changeOwnPost(post, changes);
+  // This choice is newer than any left in a draft.
+  await changeDraft(
+    post.id,
+    (draft) => draft && { ...draft, changes: withoutSharing(draft.changes), asRefused: false },
+  ).catch(toastError);
 }
 
 /** Resolves true if the watcher agreed and the device stored the result. */

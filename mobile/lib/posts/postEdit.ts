@@ -29,6 +29,8 @@ export const privacyOf = ({ visibility, coarsePublic }: Partial<PostFields>) => 
   ...(coarsePublic && { coarsePublic }),
 });
 
+export const withoutSharing = ({ visibility, coarsePublic, ...content }: Changes) => content;
+
 /** The post as it will be once the server has these changes. */
 export function withChanges(post: Post, { photo, video, ...fields }: Changes): Post {
   const uriOf = (name?: string | null) => (name ? services().files.uriOf(name) : null);

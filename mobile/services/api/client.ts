@@ -7,6 +7,7 @@ import {
 } from '@nestwick/contract';
 import axios, { type AxiosResponse } from 'axios';
 import { debounce } from 'es-toolkit/function';
+import { noteServerTime } from '@/lib/clock';
 import { useOffline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { services } from '../services';
@@ -35,7 +36,10 @@ export async function call<E extends Endpoint>(
   const response = await exchange(endpoint, input, token, options);
   const failure = failureIn(response, endpoint);
   useOffline.setState(isUnanswered(failure), true);
-  if (!failure) return response?.data as ReplyOf<E>;
+  if (!failure) {
+    noteServerTime(response?.headers.date);
+    return response?.data as ReplyOf<E>;
+  }
 
   if (failure.status === 401 && token && token === useSession.getState().token)
     useSession.setState({ expired: true });

@@ -57,6 +57,8 @@ export type Picked<Value> = ({ outcome: 'picked' } & Value) | { outcome: 'cancel
 export interface MediaPicker {
   pickPhoto(source: MediaSource): Promise<Picked<PickedPhoto>>;
   pickVideo(source: MediaSource): Promise<Picked<PickedClip>>;
+  /** What the camera gave after the system had closed the app behind it, as Android may. */
+  takeUndelivered?(): Promise<PickedPhoto | PickedClip | undefined>;
   /** Null where the device can't decode the clip. */
   posterOf(video: FileName, atSeconds: number): Promise<FileName | null>;
 }

@@ -2,6 +2,8 @@ import { FORMAT_HEAD_BYTES, LIMITS, SERVED_PHOTO_EDGE } from '@nestwick/contract
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
+  type ImagePickerAsset,
   type ImagePickerOptions,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -76,33 +78,47 @@ async function keepAsJpeg(picture: Picture, edge: number) {
   return phoneFiles.keep(uri, 'jpeg');
 }
 
+async function keepPhoto(asset: ImagePickerAsset) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  const upright = await context.renderAsync().finally(() => context.release());
+  try {
+    const extension = uploadableExtension(factsOf(asset.uri), asset.width * asset.height);
+    const file = await (extension
+      ? phoneFiles.keep(asset.uri, extension)
+      : keepAsJpeg(upright, SERVED_PHOTO_EDGE));
+    const preview = await keepAsJpeg(upright, PREVIEW_EDGE);
+    return { photo: { file, preview }, origin: photoOrigin(asset.exif ?? {}) };
+  } finally {
+    upright.release();
+  }
+}
+
+async function keepClip(asset: ImagePickerAsset) {
+  checkClip(factsOf(asset.uri));
+  // iOS tells a clip's format by its extension.
+  const file = await phoneFiles.keep(asset.uri, /\.mov$/i.test(asset.uri) ? 'mov' : 'mp4');
+  return { file, seconds: (asset.duration ?? 0) / 1000 };
+}
+
 export const phoneMediaPicker: MediaPicker = {
   async pickPhoto(source) {
     const asset = await launch(source, PHOTO_OPTIONS);
-    if (typeof asset === 'string') return { outcome: asset };
-
-    const context = ImageManipulator.manipulate(asset.uri);
-    const upright = await context.renderAsync().finally(() => context.release());
-    try {
-      const extension = uploadableExtension(factsOf(asset.uri), asset.width * asset.height);
-      const file = await (extension
-        ? phoneFiles.keep(asset.uri, extension)
-        : keepAsJpeg(upright, SERVED_PHOTO_EDGE));
-      const preview = await keepAsJpeg(upright, PREVIEW_EDGE);
-      return { outcome: 'picked', photo: { file, preview }, origin: photoOrigin(asset.exif ?? {}) };
-    } finally {
-      upright.release();
-    }
+    return typeof asset === 'string'
+      ? { outcome: asset }
+      : { outcome: 'picked', ...(await keepPhoto(asset)) };
   },
 
   async pickVideo(source) {
     const asset = await launch(source, source === 'camera' ? RECORDING_OPTIONS : VIDEO_OPTIONS);
-    if (typeof asset === 'string') return { outcome: asset };
+    return typeof asset === 'string'
+      ? { outcome: asset }
+      : { outcome: 'picked', ...(await keepClip(asset)) };
+  },
 
-    checkClip(factsOf(asset.uri));
-    // iOS tells a clip's format by its extension.
-    const file = await phoneFiles.keep(asset.uri, /\.mov$/i.test(asset.uri) ? 'mov' : 'mp4');
-    return { outcome: 'picked', file, seconds: (asset.duration ?? 0) / 1000 };
+  async takeUndelivered() {
+    const result = await getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset && (asset.type === 'video' ? keepClip(asset) : keepPhoto(asset));
   },
 
   async posterOf(video, atSeconds) {

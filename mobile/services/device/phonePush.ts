@@ -24,7 +24,9 @@ export const phonePush: PushAccess = {
     const { granted } = await Notifications.requestPermissionsAsync();
     if (!granted) return null;
     // The device's own token: an Expo push token would go through Expo's hosted relay.
-    const { data } = await Notifications.getDevicePushTokenAsync();
+    const { data } = await Notifications.getDevicePushTokenAsync().catch((cause: unknown) => {
+      throw new Error('This phone couldn’t register for notifications.', { cause });
+    });
     return String(data);
   },
 };
