@@ -5,7 +5,6 @@ import { addPhotoFile, addSamplePhoto } from './support/media';
 import {
   chooseSpecies,
   dropPin,
-  expectUploaded,
   fillNest,
   journalRow,
   notesField,
@@ -212,6 +211,7 @@ test('a half-written post outlives leaving the editor, closing the app and a cra
   await button(page, 'Continue').click();
   await expect(notesField(page)).toHaveValue('Low in the cedar');
 
+  await notesField(page).focus();
   await page.evaluate(() => {
     const working = String.prototype.normalize;
     window.mend = () => (String.prototype.normalize = working);

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 /** False from when `value` changes until it has held still for `waitMs`. */
-export function useIsSettled(value: string, waitMs: number): boolean {
-  const [settled, setSettled] = useState(value);
+export function useIsSettled(value: string, waitMs: number, before = value): boolean {
+  const [settled, setSettled] = useState(before);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), waitMs);
     return () => clearTimeout(timer);

@@ -17,7 +17,11 @@ import { rememberSpecies } from '@/stores/recentSpecies';
  * The editor's working copy of `found`, which is the post with any queued changes. Every change is
  * stored as a draft straight away.
  */
-export function usePostEditor(found: Post, { base, onServer, changes: drafted }: PostEdit) {
+export function usePostEditor(
+  found: Post,
+  { base, onServer, changes: drafted }: PostEdit,
+  onSending: (sending: boolean) => void,
+) {
   const { id } = base;
   // Typing shows from here, because storage answers a moment later.
   const [touched, setTouched] = useState<Changes>({});
@@ -67,23 +71,25 @@ export function usePostEditor(found: Post, { base, onServer, changes: drafted }:
 
   /** Resolves with the fields at fault, if that is what stopped it. */
   async function save(): Promise<string[]> {
-    setTried(true);
     const atFault = Object.keys(problemsWith(post, found));
+    if (atFault.length > 0) setTried(true);
     if (atFault.length > 0 || saving.current) return atFault;
     saving.current = true;
     // From here on this Save sends the draft, and a purchase on the way must not send it too.
-    apply({});
+    if (useDrafts.getState()[id]?.asRefused) apply({});
     try {
       saving.current = await maySend();
       if (saving.current) await send();
     } catch (error) {
       saving.current = false;
+      onSending(false);
       toastError(error);
     }
     return [];
   }
 
   async function send() {
+    onSending(true);
     const toSend = onServer === 'yes' ? netChanges(found, changes) : changes;
     await (namesIn(toSend).length > 0
       ? submitDraft({ base, onServer, changes: toSend })

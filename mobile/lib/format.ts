@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
 import type { Locality, Point } from '@nestwick/contract';
-import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { memoize } from 'es-toolkit/function';
 
@@ -11,28 +9,25 @@ export const formatPoint = ({ lat, lng }: Point, decimals: 2 | 5 = 5) =>
 export const formatLocality = ({ city, state }: Locality) =>
   [city, state].filter(Boolean).join(', ');
 
-/** In `timeZone`, or else the device's. */
-export const formatDay = (time: string, timeZone?: string) =>
-  format(inZone(time, timeZone), 'MMM d, yyyy');
+/** In `timeZone`, or else the device's. A formatter is costly to make, so each is kept. */
+function formatterOf(options: Intl.DateTimeFormatOptions) {
+  const inZone = memoize(
+    (timeZone?: string) => new Intl.DateTimeFormat('en-US', { ...options, timeZone }),
+  );
+  return (time: string, timeZone?: string) =>
+    inZone(timeZone).format(new Date(time)).replace(/\s/g, ' ');
+}
 
-export const formatClock = (time: string, timeZone?: string) =>
-  format(inZone(time, timeZone), 'h:mm a');
+export const formatDay = formatterOf({ month: 'short', day: 'numeric', year: 'numeric' });
+export const formatClock = formatterOf({ hour: 'numeric', minute: '2-digit' });
+const formatZonedClock = formatterOf({ hour: 'numeric', minute: '2-digit', timeZoneName: 'short' });
 
 export const formatMoment = (time: string, timeZone?: string) =>
   `${formatDay(time, timeZone)} at ${formatClock(time, timeZone)}`;
 
-const zoneNamer = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
-);
-
-/** As CDT or HST. */
-const formatZone = (time: string, timeZone: string) =>
-  zoneNamer(timeZone).format(new Date(time)).split(/\s/).at(-1);
-
 /** When a post was observed, as a clock at its pin showed it. */
 export const formatPinTime = (time: string, timeZone: string) =>
-  `${formatMoment(time, timeZone)} ${formatZone(time, timeZone)}`;
+  `${formatDay(time, timeZone)} at ${formatZonedClock(time, timeZone)}`;
 
 export const formatAgo = (time: string) =>
   Date.now() - Date.parse(time) < 60_000
@@ -41,6 +36,3 @@ export const formatAgo = (time: string) =>
 
 export const formatCount = (count: number, noun: string) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-
-const inZone = (time: string, timeZone?: string) =>
-  timeZone ? new TZDate(time, timeZone) : new Date(time);

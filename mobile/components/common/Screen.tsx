@@ -17,6 +17,7 @@ interface Props {
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: () => void;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -27,6 +28,7 @@ export function Screen({
   background = 'canvas',
   scrolls = true,
   scrollRef,
+  onScroll,
   contentStyle,
   children,
 }: Props) {
@@ -44,6 +46,7 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
+            onScroll={onScroll}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}

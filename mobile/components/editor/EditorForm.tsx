@@ -1,6 +1,12 @@
 import { LIMITS, type Post } from '@nestwick/contract';
-import { useRef, useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { memo, useRef, useState } from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  type ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { BinIcon } from '@/assets/icon/common/BinIcon';
 import { Button } from '@/components/common/Button';
 import { Header } from '@/components/common/Header';
@@ -25,11 +31,23 @@ interface Props {
   found: Post;
   edit: PostEdit;
   refusal?: Refusal;
+  sending: boolean;
+  onSending: (sending: boolean) => void;
 }
 
-export function EditorForm({ found, edit, refusal }: Props) {
-  const { post, changes, sensitive, problems, change, save } = usePostEditor(found, edit);
+/** It holds still while its draft passes to the queue, which would redraw it at every step. */
+export const EditorForm = memo(Form, (_, { sending }) => sending);
+
+function Form({ found, edit, refusal, onSending }: Props) {
+  const { post, changes, sensitive, problems, change, save } = usePostEditor(
+    found,
+    edit,
+    onSending,
+  );
   const [isNew] = useState(edit.onServer !== 'yes');
+  // Its map is costly to make, and on a phone lies out of sight until the form is scrolled.
+  const { height } = useWindowDimensions();
+  const [showsMap, setShowsMap] = useState(height > TALLEST_PHONE);
   const scroller = useRef<ScrollView>(null);
   const [tops] = useState(() => new Map<string, number>());
   const noteTop = (field: string) => (event: LayoutChangeEvent) =>
@@ -60,6 +78,7 @@ export function EditorForm({ found, edit, refusal }: Props) {
     <Screen
       background="surface"
       scrollRef={scroller}
+      onScroll={() => setShowsMap(true)}
       header={<Header title={`${isNew ? 'New' : 'Edit'} ${post.kind}`} action={discardButton} />}
       footer={footer}
     >
@@ -84,10 +103,12 @@ export function EditorForm({ found, edit, refusal }: Props) {
       <View onLayout={noteTop('lat')}>
         <LocationField post={post} error={problems.lat} onChange={change} />
       </View>
-      <SharingField post={post} sensitive={sensitive} onChange={change} />
+      <SharingField post={post} sensitive={sensitive} showsMap={showsMap} onChange={change} />
     </Screen>
   );
 }
+
+const TALLEST_PHONE = 960;
 
 const NOTE_PROMPTS = {
   nest: 'Eggs or young, height, what it’s built in',

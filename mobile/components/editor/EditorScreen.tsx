@@ -13,6 +13,7 @@ export function EditorScreen() {
   const [lastStored, setLastStored] = useState(stored);
   if (stored && stored.base !== lastStored?.base) setLastStored(stored);
 
+  const [sending, setSending] = useState(false);
   const lastBase = lastStored?.base.id === id ? lastStored.base : undefined;
   const base = query.data ?? queued?.base ?? stored?.base ?? lastBase;
   if (!base) return <MissingPost query={query} />;
@@ -22,6 +23,8 @@ export function EditorScreen() {
       found={post ?? base}
       edit={{ onServer: 'yes', changes: {}, ...stored, base }}
       refusal={stored?.refusal}
+      sending={sending}
+      onSending={setSending}
     />
   );
 }

@@ -16,10 +16,11 @@ interface Props {
   post: Post;
   /** Why this species can be public only as approximate. */
   sensitive: string | null;
+  showsMap: boolean;
   onChange: (changes: Changes) => void;
 }
 
-export function SharingField({ post, sensitive, onChange }: Props) {
+export function SharingField({ post, sensitive, showsMap, onChange }: Props) {
   const styles = useStyles();
   const { visibility, coarsePublic } = post;
   const isPublic = visibility === 'public';
@@ -60,6 +61,7 @@ export function SharingField({ post, sensitive, onChange }: Props) {
           visibility={visibility}
           coarse={coarsePublic}
           showExactPin={!coarsePublic}
+          waits={!showsMap}
         />
         <Text variant="secondary" color="muted" centered>
           {who} {what}

@@ -3,10 +3,11 @@ import { Image } from 'expo-image';
 import { useEffect, useMemo, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { PIN_IMAGE_SIZE, PIN_IMAGES } from '@/assets/pin';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { cameraShowing } from '@/lib/map/mercator';
 import type { MapHandle, MapMarker, MapShape, Size } from '@/services/device/mapView';
 import { services } from '@/services/services';
-import { colors, radius, scaledStyles } from '@/theme';
+import { colors, motion, radius, scaledStyles } from '@/theme';
 import { MeasuredBox } from './MeasuredBox';
 
 interface Props {
@@ -15,18 +16,22 @@ interface Props {
   /** Shows the rounding square. */
   coarse: boolean;
   showExactPin: boolean;
+  /** Leaves the frame empty, while it is out of sight. */
+  waits?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const EXACT_ZOOM = 12;
 
 /** A small still map of one post's place. */
-export function SpotMap({ style, ...spot }: Props) {
+export function SpotMap({ style, waits, ...spot }: Props) {
+  // Making a map would hold up its screen's first frames.
+  const hasArrived = useIsSettled('open', motion.photo, 'closed');
   const styles = useStyles();
   const label = spot.coarse ? 'Map of the approximate area' : 'Map of the exact spot';
   return (
     <MeasuredBox role="img" aria-label={label} style={[styles.frame, style]}>
-      {(size) => <MeasuredMap {...spot} size={size} />}
+      {(size) => hasArrived && !waits && <MeasuredMap {...spot} size={size} />}
     </MeasuredBox>
   );
 }

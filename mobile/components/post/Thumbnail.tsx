@@ -1,5 +1,6 @@
 import type { Post } from '@nestwick/contract';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClipIcon } from '@/assets/icon/post/ClipIcon';
 import { pictureSource } from '@/lib/mediaUri';
@@ -13,15 +14,17 @@ interface Props {
 
 export function Thumbnail({ post }: Props) {
   const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { icon: Glyph } = KINDS[post.kind];
   return (
     <View style={styles.frame}>
-      <Glyph size={32} color={colors.sky} />
+      {(!post.thumbUrl || post.thumbUrl === failedUrl) && <Glyph size={32} color={colors.sky} />}
       {post.thumbUrl && (
         <Image
           accessibilityLabel=""
           source={pictureSource(post.thumbUrl)}
           recyclingKey={post.id}
+          onError={() => setFailedUrl(post.thumbUrl)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,11 +1,12 @@
 import { tidyLine } from '@nestwick/contract';
 import { speciesIndex, UNKNOWN_BIRD } from '@nestwick/contract/species';
 import { useEffect, useRef, useState } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Placeholder } from '@/components/common/Placeholder';
 import { SearchPill } from '@/components/common/SearchPill';
-import { suggestSpecies, typedInFull, type Suggestion } from '@/lib/species/suggestions';
+import { useIsSettled } from '@/hooks/useIsSettled';
+import { suggestSpecies, typedInFull } from '@/lib/species/suggestions';
 import { useRecentSpecies } from '@/stores/recentSpecies';
 import { scaledStyles, space } from '@/theme';
 import { OwnWordsRow } from './OwnWordsRow';
@@ -16,14 +17,20 @@ interface Props {
   onChoose: (name: string) => void;
 }
 
+// The rows that a keyboard covers wait for a pause in the typing.
+const ROWS_ABOVE_KEYBOARD = 6;
+const TYPING_PAUSE_MS = 400;
+
 export function SpeciesFinder({ initialText, onChoose }: Props) {
   const styles = useStyles();
-  const list = useRef<FlatList<Suggestion>>(null);
+  const list = useRef<ScrollView>(null);
   const { names: recent } = useRecentSpecies();
   const [typed, setTyped] = useState(initialText === UNKNOWN_BIRD ? '' : initialText);
   const text = tidyLine(typed);
   const suggestions = suggestSpecies(text, recent);
   const named = typedInFull(text, suggestions);
+  const isAtRest = useIsSettled(text, TYPING_PAUSE_MS);
+  const shown = isAtRest ? suggestions : suggestions.slice(0, ROWS_ABOVE_KEYBOARD);
 
   // The index is built while the keyboard rises, so the first keystroke is as quick as the rest.
   useEffect(() => {
@@ -33,7 +40,7 @@ export function SpeciesFinder({ initialText, onChoose }: Props) {
 
   function type(next: string) {
     setTyped(next);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isAtRest) list.current?.scrollTo({ y: 0, animated: false });
   }
 
   // The search key never guesses among several birds, since a wrong one would go on record.
@@ -64,21 +71,24 @@ export function SpeciesFinder({ initialText, onChoose }: Props) {
         onSubmitEditing={submit}
         style={styles.pill}
       />
-      <FlatList
+      <ScrollView
         ref={list}
         role="group"
         aria-label="Suggestions"
-        data={suggestions}
-        // By position, so that a keystroke rewrites the rows in view and mounts none.
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => (
-          <SpeciesRow suggestion={item} isRecent={recent.includes(item.name)} onChoose={onChoose} />
-        )}
-        ListEmptyComponent={empty}
-        windowSize={2}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-      />
+      >
+        {shown.length === 0 && empty}
+        {shown.map((suggestion, position) => (
+          // By position, so that a keystroke rewrites the rows in view and mounts none.
+          <SpeciesRow
+            key={position}
+            suggestion={suggestion}
+            isRecent={recent.includes(suggestion.name)}
+            onChoose={onChoose}
+          />
+        ))}
+      </ScrollView>
       <View style={styles.footer}>
         <OwnWordsRow text={named ? '' : text} onChoose={onChoose} />
       </View>
