@@ -1,4 +1,4 @@
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import type { Period, Product } from '../../mobile/services/billing';
 
 export const APP_ID = 'com.nestwick.app';

@@ -9,3 +9,6 @@ export function useIsSettled(value: string, waitMs: number, before = value): boo
   }, [value, waitMs]);
   return settled === value;
 }
+
+/** False for the first `waitMs` after mounting. */
+export const useHasWaited = (waitMs: number) => useIsSettled('mounted', waitMs, 'absent');

@@ -1,6 +1,7 @@
 import { endpoints } from '@nestwick/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
+import { after } from 'es-toolkit/function';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { isJournal } from '@/lib/cache/postCache';
@@ -19,7 +20,8 @@ export function useReconnection() {
   useEffect(() => {
     // Left on, NetInfo would poll a third party's address.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    const stopWatchingNetwork = NetInfo.addEventListener(probe);
+    // Its first call is only the state at launch.
+    const stopWatchingNetwork = NetInfo.addEventListener(after(2, probe));
     const foreground = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );

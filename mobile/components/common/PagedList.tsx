@@ -45,6 +45,7 @@ export function PagedList<Item>({ query, subject, empty, ...list }: Props<Item>)
       ListFooterComponent={footer()}
       refreshing={pulled}
       onRefresh={refresh}
+      drawDistance={250}
       onEndReachedThreshold={1.5}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       {...list}

@@ -1,4 +1,5 @@
 import type { Post } from '@nestwick/contract';
+import { useDeferredValue } from 'react';
 import { LikeCommentBar } from '@/components/comments/LikeCommentBar';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
@@ -24,10 +25,13 @@ interface Props {
 
 export function PostDetail({ post, queued, refused }: Props) {
   const styles = useStyles();
+  // What lies under the picture and the name is drawn a frame after them.
+  const showsRest = useDeferredValue(true, false);
   const me = useMe();
   const isMine = post.ownerId === me.id;
   const isOnServer = post.revision > 0;
-  const mayAct = me.status === 'active' && (queued ? queued.action === 'save' : isOnServer);
+  const mayAct =
+    showsRest && me.status === 'active' && (queued ? queued.action === 'save' : isOnServer);
 
   const video = post.videoUrl && (
     <VideoPlayer
@@ -52,7 +56,7 @@ export function PostDetail({ post, queued, refused }: Props) {
       <StoryCard post={post} overlapsPhoto={!!post.photoUrl} />
       {post.photoUrl && video}
       {mayAct && isOnServer && <LikeCommentBar post={post} />}
-      <FactsCard post={post} isMine={isMine} />
+      {showsRest && <FactsCard post={post} isMine={isMine} />}
       {mayAct &&
         (isMine ? <OwnerCard post={post} queued={queued} /> : <PostSafetyActions post={post} />)}
     </Screen>

@@ -1,20 +1,17 @@
 import type { Post } from '@nestwick/contract';
-import { memo } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { DotsIcon } from '@/assets/icon/common/DotsIcon';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { StatusBadges } from '@/components/post/StatusBadges';
-import { useSwipe } from '@/hooks/useSwipe';
+import type { SwipeDirection } from '@/hooks/useSwipe';
 import { openPost } from '@/lib/navigation';
 import { isCancellable } from '@/lib/outbox/plan';
 import { cancelUpload, deleteOwnPost, toggleVisibility } from '@/lib/posts/ownerActions';
 import type { Queued } from '@/stores/outbox';
-import { colors, radius, scaledStyles } from '@/theme';
+import { scaledStyles } from '@/theme';
 import { RowSummary } from './RowSummary';
-import { SwipeHint } from './SwipeHint';
+import { SwipeCard, SwipeCardContent } from './SwipeCard';
 
 interface Props {
   post: Post;
@@ -24,48 +21,52 @@ interface Props {
 
 export const PostRow = memo(function PostRow({ post, queued, onMenu }: Props) {
   const styles = useStyles();
-  const leaving = queued?.action === 'delete';
-  const { gesture, slide, direction } = useSwipe(!leaving, (way) =>
-    way === 'left' ? deleteOwnPost(post) : toggleVisibility(post),
+  // Not useEffectEvent, which React never refreshes in a memo: a recycled row would act on its first post.
+  const shown = useRef(post);
+  useLayoutEffect(() => {
+    shown.current = post;
+  }, [post]);
+  const isLive = queued?.action !== 'delete';
+  const swipe = useCallback(
+    (way: SwipeDirection) => (way === 'left' ? deleteOwnPost : toggleVisibility)(shown.current),
+    [],
   );
 
+  const content = (
+    <>
+      <RowSummary
+        post={post}
+        badges={<StatusBadges post={post} />}
+        onPress={() => openPost(post.id)}
+      />
+      {isLive && (
+        <IconButton
+          icon={DotsIcon}
+          color="muted"
+          label={`Actions for ${post.species}`}
+          onPress={() => onMenu(post)}
+          style={styles.menu}
+        />
+      )}
+      {queued && isCancellable(queued) && (
+        <Button
+          small
+          look="outline"
+          label="Cancel upload"
+          onPress={() => cancelUpload(queued)}
+          style={styles.cancel}
+        />
+      )}
+    </>
+  );
   return (
-    <View style={styles.track}>
-      {direction && <SwipeHint direction={direction} visibility={post.visibility} />}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.card, slide]}>
-          <RowSummary
-            post={post}
-            badges={<StatusBadges post={post} />}
-            onPress={() => openPost(post.id)}
-          />
-          {!leaving && (
-            <IconButton
-              icon={DotsIcon}
-              color="muted"
-              label={`Actions for ${post.species}`}
-              onPress={() => onMenu(post)}
-              style={styles.menu}
-            />
-          )}
-          {queued && isCancellable(queued) && (
-            <Button
-              small
-              look="outline"
-              label="Cancel upload"
-              onPress={() => cancelUpload(queued)}
-              style={styles.cancel}
-            />
-          )}
-        </Animated.View>
-      </GestureDetector>
-    </View>
+    <SwipeCardContent value={{ content, visibility: post.visibility }}>
+      <SwipeCard enabled={isLive} onSwipe={swipe} />
+    </SwipeCardContent>
   );
 });
 
 const useStyles = scaledStyles(({ size }) => ({
-  track: { overflow: 'hidden', borderRadius: radius.card },
-  card: { borderRadius: radius.card, backgroundColor: colors.surface },
   menu: { position: 'absolute', top: 0, right: 4 },
   cancel: { margin: size(10), marginTop: 0 },
 }));

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useEffect, useMemo, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { PIN_IMAGE_SIZE, PIN_IMAGES } from '@/assets/pin';
-import { useIsSettled } from '@/hooks/useIsSettled';
+import { useHasWaited } from '@/hooks/useIsSettled';
 import { cameraShowing } from '@/lib/map/mercator';
 import type { MapHandle, MapMarker, MapShape, Size } from '@/services/device/mapView';
 import { services } from '@/services/services';
@@ -26,7 +26,7 @@ const EXACT_ZOOM = 12;
 /** A small still map of one post's place. */
 export function SpotMap({ style, waits, ...spot }: Props) {
   // Making a map would hold up its screen's first frames.
-  const hasArrived = useIsSettled('open', motion.photo, 'closed');
+  const hasArrived = useHasWaited(motion.photo);
   const styles = useStyles();
   const label = spot.coarse ? 'Map of the approximate area' : 'Map of the exact spot';
   return (

@@ -2,11 +2,14 @@ import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { useHasWaited } from '@/hooks/useIsSettled';
 import { colors } from '@/theme';
 import { BackgroundWork } from './BackgroundWork';
 import { STACK_OPTIONS } from './PlainStack';
 
 export function MemberStack() {
+  // The first screen draws from the cache before the socket and the queue compete with it.
+  const hasDrawn = useHasWaited(500);
   return (
     <View style={styles.fill}>
       <OfflineBanner />
@@ -17,7 +20,7 @@ export function MemberStack() {
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </SafeAreaProvider>
-      <BackgroundWork />
+      {hasDrawn && <BackgroundWork />}
     </View>
   );
 }

@@ -26,8 +26,10 @@ queryClient.setQueryDefaults(postKeys.all, KEPT_OFFLINE);
 export function findCachedPost(id: string): Post | undefined {
   let latest = queryClient.getQueryData<Post>(postKeys.one(id));
   for (const [, pages] of queryClient.getQueriesData<PostPages>({ queryKey: postKeys.list() })) {
-    const post = itemsOf(pages).find((item) => item.id === id);
-    if (post && (!latest || post.revision > latest.revision)) latest = post;
+    for (const { items } of pages?.pages ?? []) {
+      const post = items.find((item) => item.id === id);
+      if (post && (!latest || post.revision > latest.revision)) latest = post;
+    }
   }
   return latest;
 }

@@ -32,6 +32,7 @@ export function mayWrite() {
 
 /** Opens the paywall for a free journal that is full. */
 export async function mayAddPost() {
+  if (currentProfile().isPremium) return mayWrite();
   const count = countPosts(
     currentProfile(),
     queryClient.getQueryData(JOURNAL_KEY),
