@@ -25,3 +25,5 @@ export const LIMITS = {
 } as const;
 
 export const inMegabytes = (bytes: number) => Math.round(bytes / MEGABYTE);
+
+export const DAY_MS = 24 * 60 * 60_000;

@@ -8,8 +8,6 @@ import { startPlayServer } from './playServer';
 import { storeRouter } from './routes';
 import { openShop } from './shop';
 
-export type StandInStore = Awaited<ReturnType<typeof createStandInStore>>;
-
 /** Plays both Apple and Google, with throwaway keys, so that the real verification runs. */
 export async function createStandInStore(
   parts: Pick<Parts, 'pool' | 'now'>,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@nestwick/contract';
 import { useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit/math';
 import { ENTITLEMENT_QUERY } from '@/lib/premium/entitlement';
@@ -5,7 +6,6 @@ import { STORE_ACCOUNT_QUERY } from '@/lib/premium/storeAccount';
 import { useMe } from '@/stores/session';
 
 const SOON_MS = 10_000;
-const DAY_MS = 86_400_000;
 
 /**
  * Sends the store's receipt with no tap: at launch, on each return to the foreground, when Premium

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@nestwick/contract';
 import { hash, randomBytes } from 'node:crypto';
 import type { Database } from '../database/query';
 import type { Parts } from '../parts';
 import { extendSession, findSession, insertSession } from './queries';
 import type { Viewer } from './viewer';
 
-const DAY_MS = 24 * 60 * 60_000;
 // Long enough to last from one nesting season to the next.
 const UNUSED_SESSION_MS = 270 * DAY_MS;
 

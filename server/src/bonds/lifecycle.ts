@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { type BondAction, LIMITS } from '@nestwick/contract';
+import { DAY_MS, type BondAction, LIMITS } from '@nestwick/contract';
 import type { Database } from '../database/query';
 import { refuse } from '../http/refusal';
 import { holdWatchers } from '../profiles/queries';
 import { type BondRow, findLastDecline, insertRequest, lockBond, updateBond } from './queries';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const STEPS = {
   accept: { from: 'pending', to: 'accepted', by: ['addresseeId'] },
