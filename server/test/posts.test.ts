@@ -145,7 +145,7 @@ describe('editing a post', () => {
     const post = await ada.savePost({ notes: 'Two eggs' });
     expect(await ok(edit(post, { notes: 'Two eggs', ...ZILKER_PARK }))).toEqual(post);
 
-    server.clock.advance(MINUTE);
+    server.clock.advance(1);
     const edited = await ok(edit(post, { notes: '' }));
     expect(edited).toEqual({ ...post, notes: '', revision: 2, updatedAt: edited.updatedAt });
     expect(edited.updatedAt > post.updatedAt).toBe(true);
