@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{contract,server,dev}/test/**/*.test.ts', 'test/**/*.test.ts'],
     globalSetup: ['server/test/support/globalSetup.ts'],
+    // Many more could run a stock PostgreSQL out of connections.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

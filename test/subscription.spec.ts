@@ -150,8 +150,14 @@ test('other devices restore a purchase, are told of it, or pick changes up on th
 }) => {
   const watcher = await server.watcher();
   const [restoring, buying] = [await openApp(watcher, PAYWALL), await openApp(watcher, PAYWALL)];
-  for (const page of [restoring, buying])
+  for (const page of [restoring, buying]) {
     await expect(button(page, 'Start free trial')).toBeVisible();
+    // The look at the store that goes with a launch must be over, or it would find the purchase.
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/me/posts')),
+    );
+    await page.waitForLoadState('networkidle');
+  }
   const { buy, cause } = storeOf(server);
   const purchase = await buy(watcher, 'apple');
 
