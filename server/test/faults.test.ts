@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { withTimeout } from 'es-toolkit/promise';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { allPages, ok, ZILKER_PARK } from './support';
 import { deploy } from './support/deployment';
@@ -11,6 +12,8 @@ import { openSocket, SOON } from './support/sockets';
 const FAULTS = 20;
 const SAVERS = 4;
 const LONG = 300_000;
+// As the app does, a watcher gives up on a request that stalls.
+const PATIENCE_MS = 12_000;
 
 /** Watchers who save one post after another, and send again whatever got no answer or a 503. */
 function saveSteadily(watchers) {
@@ -22,7 +25,7 @@ function saveSteadily(watchers) {
 
   async function persist(call) {
     for (;;) {
-      const reply = await call().catch(() => undefined);
+      const reply = await withTimeout(call, PATIENCE_MS).catch(() => undefined);
       if (reply && reply.status !== 503) return ok(reply);
       tally.retries++;
       await sleep(25, undefined, testEnded);

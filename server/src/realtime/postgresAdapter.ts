@@ -18,6 +18,12 @@ async function borrowListener(pool: Pool) {
   return client;
 }
 
+/** Unheard by the adapter, which would take it for another cut. */
+async function dismiss(listener?: ReturnType<typeof borrowListener>) {
+  const client = await listener?.catch(() => undefined);
+  client?.removeAllListeners('end').release();
+}
+
 /** Carries events between servers. `onListen` runs at each connection, so also after a gap. */
 export function postgresAdapter({ pool, log }: Parts, onListen: () => void) {
   let listener: ReturnType<typeof borrowListener> | undefined;
@@ -28,7 +34,8 @@ export function postgresAdapter({ pool, log }: Parts, onListen: () => void) {
     async connect() {
       // An attempt under way at close ends in a retry, and a refusal would only bring another.
       if (closed) return new Promise<never>(() => {});
-      listener = borrowListener(pool);
+      // A cut during LISTEN makes the adapter retry twice, and both retries would keep a client.
+      listener = dismiss(listener).then(() => borrowListener(pool));
       const client = await listener;
       onListen();
       return client;
@@ -43,7 +50,7 @@ export function postgresAdapter({ pool, log }: Parts, onListen: () => void) {
     }),
     async close() {
       closed = true;
-      (await listener?.catch(() => undefined))?.release();
+      await dismiss(listener);
     },
   };
 }
