@@ -16,6 +16,8 @@ export interface Queued extends PostEdit {
   editedSinceSent: ChangeName[];
   /** A request that shows the post more widely has gone out with no reply, so `base` may be wrong. */
   mayBeExposed?: boolean;
+  /** Such a request also asked for the exact spot. */
+  mayBeExact?: boolean;
 }
 
 export const {

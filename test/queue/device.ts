@@ -2,6 +2,7 @@ import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { vi } from 'vitest';
+import { isCancellable } from '@/lib/outbox/plan';
 import { startSender } from '@/lib/outbox/sender';
 import { blankPost } from '@/lib/posts/blankPost';
 import { lingeringExposure } from '@/lib/posts/shownPost';
@@ -82,6 +83,7 @@ export async function startDevice(server, watcher) {
     fateOf: (_request) => FATES.delivered,
     recheckPremium: async () => false,
     drafts: useDrafts.getState,
+    mayCancel: (id) => isCancellable(useOutbox.getState()[id]),
     cancelChanges: dropQueuedChanges,
     exposureOf: (id) => lingeringExposure(useOutbox.getState()[id]),
 

@@ -152,6 +152,8 @@ test('cancelling a publish that may have arrived hides the post again, and says 
   device.fateOf = () => (sent('patch /posts') === 1 ? FATES.replyLost : FATES.dropped);
   await device.edit(id, { visibility: 'public', coarsePublic: true });
   await device.runUntil(() => sent('patch /posts') >= 2);
+  expect(device.exposureOf(id)).toBeNull();
+  expect(device.mayCancel(id)).toBe(true);
   await device.cancelChanges(id);
   expect(device.exposureOf(id)).toBe('May still be public');
   await mendNetworkAndDrain();

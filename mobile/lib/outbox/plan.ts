@@ -15,10 +15,11 @@ export function nextUpload({ action, changes: { photo, video }, mediaKeys }: Que
 }
 
 /** The part of an edit that shows the post to fewer people, or less exactly. */
-export function hidingPart({ base, changes, mayBeExposed }: Queued) {
+export function hidingPart({ base, changes, mayBeExposed, mayBeExact }: Queued) {
   const part = privacyOf(changes);
   const hides = base.visibility === 'public' && (part.visibility || !base.coarsePublic);
-  return (hides || mayBeExposed) && namesIn(part).length > 0 ? part : null;
+  const withdraws = mayBeExact || (mayBeExposed && part.visibility);
+  return (hides || withdraws) && namesIn(part).length > 0 ? part : null;
 }
 
 /** Hiding a post is never cancelled: showing it again has a question of its own. */

@@ -26,6 +26,8 @@ export function nextWrite(queued: Queued): { write: Write; urgent: boolean } | n
 
 const foundAbsent = new WeakSet<Queued['changes']>();
 
+const ANSWERED = { mayBeExposed: false, mayBeExact: false };
+
 const nullIfMissing = (error: unknown) =>
   hasCode(error, 'not_found') ? null : Promise.reject(error);
 
@@ -45,7 +47,7 @@ const hide: Write = async (queued, { signal, onSaved }) => {
     const isAllDone = namesIn(netChanges(post, current.changes)).length === 0;
     return isAllDone
       ? undefined
-      : { ...current, base: baseAfter(current, part, post), mayBeExposed: false };
+      : { ...current, base: baseAfter(current, part, post), ...ANSWERED };
   });
 };
 
@@ -65,7 +67,8 @@ const create: Write = async (queued, sending) => {
 const update: Write = async (queued, sending) => {
   const body = updateOf(queued);
   const mayBeExposed = queued.mayBeExposed || widens(queued);
-  if (!(await markSent(queued, { editedSinceSent: [], mayBeExposed }))) return;
+  const mayBeExact = queued.mayBeExact || (widens(queued) && body.coarsePublic === false);
+  if (!(await markSent(queued, { editedSinceSent: [], mayBeExposed, mayBeExact }))) return;
   const post = await updatePost(queued.base.id, body, sending.signal);
   await settle(post, sending, (current) => baseAfter(current, body, post));
 };
@@ -93,7 +96,7 @@ async function settle(post: Post, { onSaved }: Sending, baseFor: (current: Queue
     if (current?.action !== 'save') return current;
     const changes = pick(current.changes, current.editedSinceSent);
     return namesIn(changes).length > 0
-      ? { ...current, onServer: 'yes', base: baseFor(current), changes, mayBeExposed: false }
+      ? { ...current, onServer: 'yes', base: baseFor(current), changes, ...ANSWERED }
       : undefined;
   });
 }

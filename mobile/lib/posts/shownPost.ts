@@ -17,7 +17,8 @@ export function lingeringExposure(queued: Queued) {
   // A request to create it went unanswered, and may have said otherwise.
   const createdOtherwise =
     editedSinceSent.includes('visibility') || (hides && changes.visibility === 'public');
-  return queued.mayBeExposed || (onServer === 'unknown' && createdOtherwise)
+  const editedOtherwise = hides ? queued.mayBeExposed : queued.mayBeExact;
+  return editedOtherwise || (onServer === 'unknown' && createdOtherwise)
     ? `May still be ${exposure}`
     : null;
 }
