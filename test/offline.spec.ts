@@ -9,9 +9,15 @@ import {
   test,
   text,
 } from './support';
-import { dropPin, fillNest, journalRow, notesField, saveAndUpload, swipe } from './support/posting';
-
-const myPosts = async (watcher) => (await ok(watcher.get('/me/posts'))).items;
+import {
+  dropPin,
+  fillNest,
+  journalRow,
+  myPosts,
+  notesField,
+  saveAndUpload,
+  swipe,
+} from './support/posting';
 
 async function queueNest(page, species?) {
   await button(page, 'Add a post').click();

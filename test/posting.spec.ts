@@ -7,6 +7,7 @@ import {
   dropPin,
   fillNest,
   journalRow,
+  myPosts,
   notesField,
   saveAndUpload,
 } from './support/posting';
@@ -17,7 +18,6 @@ const IPHONE_PHOTO = resolve(
   '../../shared/media/iphone15-p3-rotated-gps.heic',
 );
 const robinPin = (page) => button(page, 'American Robin, Nest, Bonds only');
-const myPosts = async (watcher) => (await ok(watcher.get('/me/posts'))).items;
 
 test('acceptance 2: a saved nest is on the map and in My Nests, and the next one takes five taps', async ({
   server,

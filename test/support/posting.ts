@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { ok } from '../../server/test/support/client';
 import { addSamplePhoto } from './media';
 import { button, text } from './page';
 
@@ -46,3 +47,5 @@ export async function swipe(page, row, direction) {
   });
   await page.mouse.up();
 }
+
+export const myPosts = async (watcher) => (await ok(watcher.get('/me/posts'))).items;
