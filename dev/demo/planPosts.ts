@@ -1,4 +1,4 @@
-import type { Point, PostFields, PostKind } from '@nestwick/contract';
+import { DAY_MS, type Point, type PostFields, type PostKind } from '@nestwick/contract';
 import { minBy, sortBy } from 'es-toolkit';
 import { AREAS, type AreaName } from './content/areas';
 import { CLIP_NOTE, FIRST_MAP } from './content/firstMap';
@@ -6,10 +6,10 @@ import { AFTERTHOUGHTS, NOTES } from './content/notes';
 import { CALENDARS, isInSeason } from './content/seasons';
 import { WATCHERS, type Watcher } from './content/watchers';
 import type { DemoSpecies } from './drawings/plates';
-import type { Random } from './random';
+import type { Random } from '../random';
 
 export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+
 export const HISTORY_DAYS = 365;
 
 const SITE_SPREAD_DEGREES = 0.0014;

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@nestwick/contract';
 import type { Pool } from 'pg';
 import { firstRow, rows } from '../../server/src/database/query';
 import type { Context } from '../../server/src/parts';
+import { seededRandom } from '../random';
 import { SPAMMER, WATCHERS } from './content/watchers';
-import { DAY_MS, HISTORY_DAYS, planPosts } from './planPosts';
-import { seededRandom } from './random';
+import { HISTORY_DAYS, planPosts } from './planPosts';
 import { seedPosts } from './seedPosts';
 import { seedReactions } from './seedReactions';
 import { seedReports } from './seedReports';

@@ -1,8 +1,7 @@
-import { endpoints } from '@nestwick/contract';
+import { DAY_MS, endpoints } from '@nestwick/contract';
+import type { Random } from '../random';
 import { ABOUT_ANY, ABOUT_BIRD } from './content/conversations';
 import { areBonded, WATCHERS } from './content/watchers';
-import { DAY_MS } from './planPosts';
-import type { Random } from './random';
 import type { SavedPost } from './seedPosts';
 import { settleAll } from './settleAll';
 import type { Stage } from './stage';

@@ -1,4 +1,4 @@
-import { endpoints } from '@nestwick/contract';
+import { DAY_MS, endpoints } from '@nestwick/contract';
 import { storePhoto } from '../../server/src/media/store';
 import { parseCommand, runCommand } from '../../server/src/moderation/operatorCommands';
 import type { Context } from '../../server/src/parts';
@@ -13,7 +13,7 @@ import {
   WATCHERS,
 } from './content/watchers';
 import { portraitFile } from './pictureFiles';
-import { DAY_MS, HOUR_MS } from './planPosts';
+import { HOUR_MS } from './planPosts';
 import { settleAll } from './settleAll';
 import type { Stage } from './stage';
 

@@ -3,7 +3,7 @@ import { stateAt } from '@nestwick/contract/places';
 import { describe, expect, test } from 'vitest';
 import { plateFile } from '../demo/pictureFiles';
 import { planPosts } from '../demo/planPosts';
-import { seededRandom } from '../demo/random';
+import { seededRandom } from '../random';
 
 const monthOf = ({ observedAt }) => new Date(observedAt).getUTCMonth() + 1;
 

@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import type { Random } from '../../random';
 import { annasHummingbird } from './birds/annasHummingbird';
 import { baldEagle } from './birds/baldEagle';
 import { greatBlueHeron } from './birds/greatBlueHeron';

@@ -3,7 +3,7 @@
 
 import sharp from 'sharp';
 import { plateFile, portraitFile } from '../pictureFiles';
-import { seededRandom } from '../random';
+import { seededRandom } from '../../random';
 import { PLATES, type DemoSpecies } from './plates';
 import { portrait, SITTERS, type Handle } from './portraits';
 import { picture } from './svg';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import type { Point, Shape } from '../geometry';
 import { dot, fill, glow, repeat, stroke, tone, trace, within } from '../svg';
 import { featherRow } from './feathers';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { heading, pointOn, step, type Shape } from '../geometry';
 import { fill, glow, oval, path, repeat, sliver, stroke, tone, trace } from '../svg';
 import { eye } from './features';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { pointOn, step, type Shape } from '../geometry';
 import { fill, glow, path, repeat, sliver, stroke } from '../svg';
 import { wing } from './feathers';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import type { Point } from '../geometry';
 import { bothSides, fill, glow, path, repeat, sliver, stroke, trace } from '../svg';
 import { featherRow, tail } from './feathers';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { fill, glow, stroke, trace } from '../svg';
 import { tail, wing } from './feathers';
 import { bill, eye } from './features';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import type { Point, Shape } from '../geometry';
 import { tail, wing, type FeatherColours, type WingColours } from './feathers';
 import { bill, eye, perchedLeg, type Bill } from './features';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { dot, fill, glow, path, repeat, sliver, stroke } from '../svg';
 import { featherRow, tail } from './feathers';
 import { eye } from './features';

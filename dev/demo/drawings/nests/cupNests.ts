@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { step } from '../geometry';
 import { pebble } from '../scenery/backdrops';
 import { repeat } from '../svg';

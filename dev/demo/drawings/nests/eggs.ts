@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { step, type Point } from '../geometry';
 import { fill, glow, oval, placed, repeat, tone, within } from '../svg';
 

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { pebble } from '../scenery/backdrops';
 import { juniper, limb, sprig } from '../scenery/plants';
 import { fill, glow, repeat, transformed } from '../svg';

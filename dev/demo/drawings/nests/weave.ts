@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { step, xy, type Point } from '../geometry';
 import { glow, oval, repeat, tone, trace } from '../svg';
 import { eggs, type Clutch } from './eggs';

@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { CANVAS, shapeOf, step, type Point } from '../geometry';
 import { dot, fill, glow, oval, path, placed, repeat, sliver, stroke, tone, wash } from '../svg';
 

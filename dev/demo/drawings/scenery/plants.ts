@@ -1,4 +1,4 @@
-import type { Random } from '../../random';
+import type { Random } from '../../../random';
 import { along, heading, pointsOf, shapeOf, step, type Point, type Shape } from '../geometry';
 import {
   dot,
