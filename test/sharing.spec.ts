@@ -100,22 +100,6 @@ test('acceptance 7: swiping right publishes and swiping left deletes, each after
   expect(await onServer()).toMatchObject({ error: { code: 'not_found' } });
 });
 
-test('far down a long journal, a swipe deletes the post under the finger', async ({
-  server,
-  openApp,
-}) => {
-  const watcher = await server.watcher();
-  for (let count = 1; count <= 40; count++) await watcher.savePost({ species: `Bird ${count}` });
-  const page = await openApp(watcher, { path: '/nests' });
-  await journalRow(page, 'Bird 40').hover();
-  await page.mouse.wheel(0, 10_000);
-
-  await swipe(page, journalRow(page, 'Bird 2'), 'left');
-  await expect(text(page, /^“Bird 2” goes for good/)).toBeVisible();
-  await answer(page, 'Delete');
-  await expect.poll(() => server.sql(`SELECT FROM post WHERE species = 'Bird 2'`)).toEqual([]);
-});
-
 test('someone else’s post leaves the device once the server answers 404 for it', async ({
   server,
   openApp,

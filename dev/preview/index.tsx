@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import './dragIsNoClick';
 import './page.css';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { App } from '@/App';
 import { toast } from '@/lib/toast';
 import type { Services } from '@/services/services';
@@ -13,6 +14,9 @@ import { PreviewMapView } from './map/PreviewMapView';
 import { PickerSheet } from './media/PickerSheet';
 import { openPreviewFiles, previewFiles } from './media/previewFiles';
 import { previewMediaPicker } from './media/previewMediaPicker';
+
+// As on a phone, a tab that is out of sight is not drawn.
+enableScreens();
 
 const apiUrl =
   document.querySelector<HTMLMetaElement>('meta[name=api-url]')?.content ??

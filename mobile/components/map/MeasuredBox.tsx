@@ -12,7 +12,7 @@ export function MeasuredBox({ children, ...box }: Props) {
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
-    // A screen that is hidden under another may measure as nothing.
+    // No camera fits a box that has no room.
     if (width && height && (width !== size?.width || height !== size.height))
       setSize({ width, height });
   }

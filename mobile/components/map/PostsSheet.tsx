@@ -39,7 +39,7 @@ function summarize({ count, isRough }: Listing, isKnown: boolean) {
 
 export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }: Props) {
   const sheet = useRef<BottomSheet>(null);
-  const { isOpen, openness, mountedAt, measure } = useSheetPosition(onClosed);
+  const { isOpen, openness } = useSheetPosition(onClosed);
   const open = () => sheet.current?.expand();
   const close = () => sheet.current?.collapse();
   useBackButton(isOpen, close);
@@ -58,26 +58,23 @@ export function PostsSheet({ camera, inView, stack, filter, isKnown, onClosed }:
   };
   return (
     <SheetHeading value={heading}>
-      <View style={styles.room} onLayout={measure}>
-        {mountedAt !== null && (
-          <BottomSheet
-            ref={sheet}
-            index={mountedAt}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            snapPoints={SNAP_POINTS}
-            enableDynamicSizing={false}
-            animateOnMount={false}
-            animationConfigs={TIMING}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHeader}
-            animatedIndex={openness}
-          >
-            {/* Only while raised, so that panning loads no list. */}
-            {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
-          </BottomSheet>
-        )}
+      <View style={styles.room}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          animationConfigs={TIMING}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHeader}
+          animatedIndex={openness}
+        >
+          {/* Only while raised, so that panning loads no list. */}
+          {isOpen && <PostsInList bounds={listing.bounds} filter={filter} />}
+        </BottomSheet>
       </View>
     </SheetHeading>
   );
