@@ -5,7 +5,7 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { useHasWaited } from '@/hooks/useIsSettled';
 import { colors } from '@/theme';
 import { BackgroundWork } from './BackgroundWork';
-import { STACK_OPTIONS } from './PlainStack';
+import { STACK_OPTIONS } from './stackOptions';
 
 export function MemberStack() {
   // The first screen draws from the cache before the socket and the queue compete with it.

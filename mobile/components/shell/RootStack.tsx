@@ -8,7 +8,7 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { useReconnection } from '@/hooks/useReconnection';
 import { queryClient } from '@/lib/cache/queryClient';
 import { useSession } from '@/stores/session';
-import { STACK_OPTIONS } from './PlainStack';
+import { STACK_OPTIONS } from './stackOptions';
 
 export function RootStack() {
   const phase = useSession((session) => session.phase);

@@ -29,23 +29,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const ink = active ? 'blue' : 'muted';
         const count = name === 'bonds' ? incoming : 0;
 
-        function open() {
-          // The active tab's stack hears this and returns to its first screen.
-          navigation.emit({
-            type: 'tabPress',
-            target: state.routes.find((route) => route.name === name)?.key,
-            canPreventDefault: true,
-          });
-          if (!active) navigation.navigate(name);
-        }
-
         return (
           <Tappable
             key={name}
             role="tab"
             aria-selected={active}
             aria-label={count ? `${title}, ${formatCount(count, 'request')}` : title}
-            onPress={open}
+            onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
             <Glyph color={colors[ink]} fill={active ? colors.sky : undefined} />
