@@ -21,11 +21,13 @@ async function fetchPost(id: string, signal: AbortSignal) {
 export function usePost(id: string) {
   const queued = useOutbox((outbox) => outbox[id]);
   const draftOnServer = useDrafts((drafts) => drafts[id]?.onServer);
+  const onServer = queued?.onServer ?? draftOnServer ?? 'yes';
   const query = useQuery({
     queryKey: postKeys.one(id),
     queryFn: ({ signal }) => fetchPost(id, signal),
-    enabled: (queued?.onServer ?? draftOnServer ?? 'yes') === 'yes',
-    initialData: () => findCachedPost(id),
+    enabled: onServer === 'yes',
+    // It is asked on every render until it finds one, and a new post is in no list.
+    initialData: () => (onServer === 'no' ? undefined : findCachedPost(id)),
     initialDataUpdatedAt: 0,
     staleTime: 0,
   });

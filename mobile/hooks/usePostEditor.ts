@@ -12,6 +12,7 @@ import { ensurePremium } from '@/lib/premium/ensurePremium';
 import { toast, toastError } from '@/lib/toast';
 import { addToDraft, discardDraft, useDrafts } from '@/stores/drafts';
 import { rememberSpecies } from '@/stores/recentSpecies';
+import { useSteadyCallback } from './useSteadyCallback';
 
 /**
  * The editor's working copy of `found`, which is the post with any queued changes. Every change is
@@ -51,14 +52,14 @@ export function usePostEditor(
     addToDraft({ base, onServer }, delta).catch(toastError);
   }
 
-  async function change(wanted: Changes) {
+  const change = useSteadyCallback(async (wanted: Changes) => {
     // Rounding that a sensitive species brought stays on when the species or the pin changes.
     const delta =
       post.coarsePublic === chosen.coarsePublic ? wanted : { coarsePublic: true, ...wanted };
     if (isExactPublicNest(post) || !isExactPublicNest({ ...post, ...delta })) return apply(delta);
     exactAgreed.current = await askToShowExactNest();
     apply(exactAgreed.current ? delta : { ...delta, coarsePublic: true });
-  }
+  });
 
   async function maySend() {
     if (!mayWrite() || (changes.video && !(await ensurePremium('video')))) return false;

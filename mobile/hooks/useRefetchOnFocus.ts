@@ -1,15 +1,17 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { queryClient } from '@/lib/cache/queryClient';
 
 /** Screens stay mounted under others, so coming back to one has to ask for what has gone stale. */
 export function useRefetchOnFocus(queryKey: QueryKey) {
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const refetch = useEffectEvent(() =>
     queryClient.refetchQueries({ queryKey, type: 'active', stale: true }, { cancelRefetch: false }),
   );
+  // By listener, so that leaving a screen doesn't redraw it.
   useEffect(() => {
-    if (focused) void refetch();
-  }, [focused]);
+    if (navigation.isFocused()) void refetch();
+    return navigation.addListener('focus', () => refetch());
+  }, [navigation]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Icon } from '@/assets/icon/strokeIcon';
 import { colors, radius, scaledStyles } from '@/theme';
@@ -10,7 +11,7 @@ interface Props {
   icon?: Icon;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Leading }: Props) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon: Leading }: Props) {
   const styles = useStyles();
   const { tint, ink } = TONES[tone];
   return (
@@ -21,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon: Leading }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   badge: {

@@ -46,6 +46,8 @@ export function PagedList<Item>({ query, subject, empty, ...list }: Props<Item>)
       refreshing={pulled}
       onRefresh={refresh}
       drawDistance={250}
+      // So that one row leaving and the next entering take one render, not two.
+      scrollEventThrottle={50}
       onEndReachedThreshold={1.5}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       {...list}

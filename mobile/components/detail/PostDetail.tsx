@@ -1,6 +1,7 @@
 import type { Post } from '@nestwick/contract';
-import { useDeferredValue } from 'react';
+
 import { LikeCommentBar } from '@/components/comments/LikeCommentBar';
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
@@ -25,13 +26,10 @@ interface Props {
 
 export function PostDetail({ post, queued, refused }: Props) {
   const styles = useStyles();
-  // What lies under the picture and the name is drawn a frame after them.
-  const showsRest = useDeferredValue(true, false);
   const me = useMe();
   const isMine = post.ownerId === me.id;
   const isOnServer = post.revision > 0;
-  const mayAct =
-    showsRest && me.status === 'active' && (queued ? queued.action === 'save' : isOnServer);
+  const mayAct = me.status === 'active' && (queued ? queued.action === 'save' : isOnServer);
 
   const video = post.videoUrl && (
     <VideoPlayer
@@ -55,10 +53,12 @@ export function PostDetail({ post, queued, refused }: Props) {
       )}
       <StoryCard post={post} overlapsPhoto={!!post.photoUrl} />
       {post.photoUrl && video}
-      {mayAct && isOnServer && <LikeCommentBar post={post} />}
-      {showsRest && <FactsCard post={post} isMine={isMine} />}
-      {mayAct &&
-        (isMine ? <OwnerCard post={post} queued={queued} /> : <PostSafetyActions post={post} />)}
+      <AfterFirstFrame>
+        {mayAct && isOnServer && <LikeCommentBar post={post} />}
+        <FactsCard post={post} isMine={isMine} />
+        {mayAct &&
+          (isMine ? <OwnerCard post={post} queued={queued} /> : <PostSafetyActions post={post} />)}
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
 import { LIMITS, type Post } from '@nestwick/contract';
+import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { memo, useRef, useState } from 'react';
 import {
   Keyboard,
@@ -7,6 +9,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { BinIcon } from '@/assets/icon/common/BinIcon';
 import { Button } from '@/components/common/Button';
 import { Header } from '@/components/common/Header';
@@ -35,8 +38,17 @@ interface Props {
   onSending: (sending: boolean) => void;
 }
 
+// The form already shows the notes that it stores, letter by letter, in the draft.
+const apartFromNotes = ({ edit, ...rest }: Props) => ({
+  ...rest,
+  edit: { ...edit, changes: omit(edit.changes, ['notes']) },
+});
+
 /** It holds still while its draft passes to the queue, which would redraw it at every step. */
-export const EditorForm = memo(Form, (_, { sending }) => sending);
+export const EditorForm = memo(
+  Form,
+  (before, now) => now.sending || isEqual(apartFromNotes(before), apartFromNotes(now)),
+);
 
 function Form({ found, edit, refusal, onSending }: Props) {
   const { post, changes, sensitive, problems, change, save } = usePostEditor(
@@ -44,6 +56,8 @@ function Form({ found, edit, refusal, onSending }: Props) {
     edit,
     onSending,
   );
+  // Typing a note redraws none of the fields that are given this.
+  const facts = useShallow((whole: Post) => ({ ...whole, notes: '' }))(post);
   const [isNew] = useState(edit.onServer !== 'yes');
   // Its map is costly to make, and on a phone lies out of sight until the form is scrolled.
   const { height } = useWindowDimensions();
@@ -84,10 +98,10 @@ function Form({ found, edit, refusal, onSending }: Props) {
     >
       {refusal && <Notice tone="danger" title="Not uploaded" text={refusal.message} />}
       <KindChoice kind={post.kind} onChange={change} />
-      <MediaField post={post} error={problems.photoKey} onChange={change} />
+      <MediaField post={facts} error={problems.photoKey} onChange={change} />
       <SpeciesField species={post.species} error={problems.species} onChange={change} />
       <View onLayout={noteTop('observedAt')}>
-        <TimeField post={post} error={problems.observedAt} onChange={change} />
+        <TimeField post={facts} error={problems.observedAt} onChange={change} />
       </View>
       <View onLayout={noteTop('notes')}>
         <TextField
@@ -101,9 +115,9 @@ function Form({ found, edit, refusal, onSending }: Props) {
         />
       </View>
       <View onLayout={noteTop('lat')}>
-        <LocationField post={post} error={problems.lat} onChange={change} />
+        <LocationField post={facts} error={problems.lat} onChange={change} />
       </View>
-      <SharingField post={post} sensitive={sensitive} showsMap={showsMap} onChange={change} />
+      <SharingField post={facts} sensitive={sensitive} showsMap={showsMap} onChange={change} />
     </Screen>
   );
 }

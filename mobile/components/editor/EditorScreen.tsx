@@ -21,7 +21,7 @@ export function EditorScreen() {
     <EditorForm
       key={id}
       found={post ?? base}
-      edit={{ onServer: 'yes', changes: {}, ...stored, base }}
+      edit={{ base, onServer: stored?.onServer ?? 'yes', changes: stored?.changes ?? {} }}
       refusal={stored?.refusal}
       sending={sending}
       onSending={setSending}

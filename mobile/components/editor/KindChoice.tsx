@@ -1,4 +1,5 @@
 import { type PostKind, postKindSchema } from '@nestwick/contract';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { KINDS } from '@/components/post/wording';
@@ -10,7 +11,7 @@ interface Props {
   onChange: (changes: Changes) => void;
 }
 
-export function KindChoice({ kind: chosen, onChange }: Props) {
+export const KindChoice = memo(function KindChoice({ kind: chosen, onChange }: Props) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Kind of post" style={styles.choices}>
@@ -25,7 +26,7 @@ export function KindChoice({ kind: chosen, onChange }: Props) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   choices: { flexDirection: 'row', gap: size(8) },

@@ -1,5 +1,5 @@
 import type { Point, Post } from '@nestwick/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { PinIcon } from '@/assets/icon/post/PinIcon';
 import { Field } from '@/components/common/Field';
 import { FieldButton } from '@/components/common/FieldButton';
@@ -16,7 +16,7 @@ interface Props {
   onChange: (changes: Changes) => void;
 }
 
-export function LocationField({ post, error, onChange }: Props) {
+export const LocationField = memo(function LocationField({ post, error, onChange }: Props) {
   const [moving, setMoving] = useState(false);
   const point = { lat: post.lat, lng: post.lng };
   const known = formatLocality(post);
@@ -45,4 +45,4 @@ export function LocationField({ post, error, onChange }: Props) {
       )}
     </Field>
   );
-}
+});

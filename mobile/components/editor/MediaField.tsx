@@ -1,5 +1,5 @@
 import type { Post } from '@nestwick/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/common/Field';
 import { PhotoTile } from '@/components/media/PhotoTile';
@@ -16,7 +16,7 @@ interface Props {
   onChange: (changes: Changes) => void;
 }
 
-export function MediaField({ post, error, onChange }: Props) {
+export const MediaField = memo(function MediaField({ post, error, onChange }: Props) {
   const styles = useStyles();
   const [origin, setOrigin] = useState<PhotoOrigin>();
   const { thumbUrl, posterUrl, videoSeconds } = post;
@@ -48,7 +48,7 @@ export function MediaField({ post, error, onChange }: Props) {
       {origin && <PhotoOffer origin={origin} post={post} onChange={onChange} />}
     </Field>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   tiles: { flexDirection: 'row', gap: size(8), paddingTop: size(4) },

@@ -1,5 +1,6 @@
 import { coarsePoint, type Post } from '@nestwick/contract';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -20,7 +21,12 @@ interface Props {
   onChange: (changes: Changes) => void;
 }
 
-export function SharingField({ post, sensitive, showsMap, onChange }: Props) {
+export const SharingField = memo(function SharingField({
+  post,
+  sensitive,
+  showsMap,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const { visibility, coarsePublic } = post;
   const isPublic = visibility === 'public';
@@ -75,7 +81,7 @@ export function SharingField({ post, sensitive, showsMap, onChange }: Props) {
       </View>
     </Field>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   parts: { gap: size(12) },

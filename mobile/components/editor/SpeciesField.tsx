@@ -1,5 +1,5 @@
 import { UNKNOWN_BIRD } from '@nestwick/contract/species';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { MagnifierIcon } from '@/assets/icon/common/MagnifierIcon';
 import { Chip } from '@/components/common/Chip';
@@ -18,10 +18,13 @@ interface Props {
 
 const MOST_SHORTCUTS = 6;
 
-export function SpeciesField({ species, error, onChange }: Props) {
+export const SpeciesField = memo(function SpeciesField({ species, error, onChange }: Props) {
   const styles = useStyles();
   const [searching, setSearching] = useState(false);
-  const shortcuts = [...useRecentSpecies().names.slice(0, MOST_SHORTCUTS), UNKNOWN_BIRD];
+  const [shortcuts] = useState(() => [
+    ...useRecentSpecies.getState().names.slice(0, MOST_SHORTCUTS),
+    UNKNOWN_BIRD,
+  ]);
 
   function choose(name: string) {
     setSearching(false);
@@ -66,7 +69,7 @@ export function SpeciesField({ species, error, onChange }: Props) {
       )}
     </Field>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   edgeToEdge: { marginHorizontal: -size(space.gutter) },

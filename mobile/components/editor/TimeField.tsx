@@ -1,5 +1,5 @@
 import type { Post } from '@nestwick/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ClockIcon } from '@/assets/icon/common/ClockIcon';
 import { Button } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
@@ -17,7 +17,7 @@ interface Props {
   onChange: (changes: Changes) => void;
 }
 
-export function TimeField({ post, error, onChange }: Props) {
+export const TimeField = memo(function TimeField({ post, error, onChange }: Props) {
   const { DateTimeInput } = services();
   const [picking, setPicking] = useState(false);
   const timeZone = useTimeZone(post);
@@ -44,4 +44,4 @@ export function TimeField({ post, error, onChange }: Props) {
       )}
     </Field>
   );
-}
+});

@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { useAddPostHere } from '@/hooks/useAddPostHere';
 import { useJournal } from '@/hooks/useJournal';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useWhileInView } from '@/hooks/useWhileInView';
 import { JOURNAL_KEY } from '@/lib/cache/postCache';
 import { itemsOf } from '@/lib/cache/queryClient';
 import { countPosts } from '@/lib/posts/allowance';
@@ -26,8 +27,8 @@ const keyOf = (row: JournalRow) => `${sortOf(row)} ${row.post.id}`;
 export function MyNestsScreen() {
   const me = useMe();
   const journal = useJournal();
-  const outbox = useOutbox();
-  const drafts = useDrafts();
+  const outbox = useWhileInView(useOutbox);
+  const drafts = useWhileInView(useDrafts);
   const { addPost, locating } = useAddPostHere();
   const [menuFor, setMenuFor] = useState<Post>();
   useRefetchOnFocus(JOURNAL_KEY);

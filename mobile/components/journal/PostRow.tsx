@@ -1,9 +1,10 @@
 import type { Post } from '@nestwick/contract';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo } from 'react';
 import { DotsIcon } from '@/assets/icon/common/DotsIcon';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { StatusBadges } from '@/components/post/StatusBadges';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import type { SwipeDirection } from '@/hooks/useSwipe';
 import { openPost } from '@/lib/navigation';
 import { isCancellable } from '@/lib/outbox/plan';
@@ -21,15 +22,9 @@ interface Props {
 
 export const PostRow = memo(function PostRow({ post, queued, onMenu }: Props) {
   const styles = useStyles();
-  // Not useEffectEvent, which React never refreshes in a memo: a recycled row would act on its first post.
-  const shown = useRef(post);
-  useLayoutEffect(() => {
-    shown.current = post;
-  }, [post]);
   const isLive = queued?.action !== 'delete';
-  const swipe = useCallback(
-    (way: SwipeDirection) => (way === 'left' ? deleteOwnPost : toggleVisibility)(shown.current),
-    [],
+  const swipe = useSteadyCallback((way: SwipeDirection) =>
+    (way === 'left' ? deleteOwnPost : toggleVisibility)(post),
   );
 
   const content = (

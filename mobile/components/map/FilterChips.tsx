@@ -1,4 +1,5 @@
 import type { MapFilter } from '@nestwick/contract';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { colors, radius, scaledStyles, shadows, TOUCH_TARGET } from '@/theme';
@@ -19,7 +20,7 @@ const KINDS = [
   { kind: 'sighting', label: 'Sightings' },
 ] as const;
 
-export function FilterChips({ filter, onChange }: Props) {
+export const FilterChips = memo(function FilterChips({ filter, onChange }: Props) {
   const styles = useStyles();
   const look = (chosen: boolean) => ({ chosen, style: [styles.chip, !chosen && styles.unchosen] });
   return (
@@ -55,7 +56,7 @@ export function FilterChips({ filter, onChange }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = scaledStyles(({ size }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: size(7), pointerEvents: 'box-none' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LayersIcon } from '@/assets/icon/map/LayersIcon';
 import { LocateIcon } from '@/assets/icon/map/LocateIcon';
@@ -17,7 +18,7 @@ interface Props {
 // Room for the map's own logo or scale.
 const CREDITS_HEIGHT = 38;
 
-export function MapButtons({ pilot, coveredBelow }: Props) {
+export const MapButtons = memo(function MapButtons({ pilot, coveredBelow }: Props) {
   const styles = useStyles();
   const satellite = useRememberedView((view) => view.satellite);
 
@@ -48,7 +49,7 @@ export function MapButtons({ pilot, coveredBelow }: Props) {
       />
     </View>
   );
-}
+});
 
 async function offerSettings() {
   const agreed = await ask({

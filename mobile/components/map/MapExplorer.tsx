@@ -2,6 +2,7 @@ import type { MapFilter, Point } from '@nestwick/contract';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useMapMarkers } from '@/hooks/useMapMarkers';
 import type { Flock } from '@/lib/map/flocks';
@@ -58,10 +59,10 @@ export function MapExplorer({ size }: Props) {
     [filter, pilot],
   );
 
-  function changeFilter(next: MapFilter) {
+  const changeFilter = useCallback((next: MapFilter) => {
     setFilter(next);
     setStack(null);
-  }
+  }, []);
 
   async function writePostAt(point: Point) {
     await startNewPost(point);
@@ -94,14 +95,16 @@ export function MapExplorer({ size }: Props) {
         />
       ) : (
         <BrowseControls pilot={pilot} query={query} filter={filter} onFilter={changeFilter}>
-          <PostsSheet
-            camera={resting}
-            inView={inView}
-            stack={stack}
-            filter={filter}
-            isKnown={!!query.data}
-            onClosed={() => setStack(null)}
-          />
+          <AfterFirstFrame>
+            <PostsSheet
+              camera={resting}
+              inView={inView}
+              stack={stack}
+              filter={filter}
+              isKnown={!!query.data}
+              onClosed={() => setStack(null)}
+            />
+          </AfterFirstFrame>
         </BrowseControls>
       )}
     </>

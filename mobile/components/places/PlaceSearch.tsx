@@ -1,6 +1,6 @@
 import type { Point } from '@nestwick/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchPill } from '@/components/common/SearchPill';
@@ -29,7 +29,7 @@ const LONGEST_TEXT = 2000;
 export const PLACE_SEARCH_HEIGHT = GAP + TOUCH_TARGET;
 
 /** Lies over a map: a pill at its top, which opens to cover it. */
-export function PlaceSearch({ near, onChoose, leading }: Props) {
+export const PlaceSearch = memo(function PlaceSearch({ near, onChoose, leading }: Props) {
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [openedAt, setOpenedAt] = useState<Point | null>(null);
@@ -91,7 +91,7 @@ export function PlaceSearch({ near, onChoose, leading }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   closed: { pointerEvents: 'box-none' },

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
+import { debounce } from 'es-toolkit/function';
 import { type Queued, useOutbox } from '@/stores/outbox';
 import { startLane, type Task } from './lane';
 import { nextUpload } from './plan';
@@ -34,7 +35,8 @@ export function startSender(hooks: SenderHooks) {
 
   const lanes = [writes, uploads].map((tasks) => startLane(tasks, running.signal));
   const work = () => lanes.forEach((lane) => lane.work());
-  const unsubscribe = useOutbox.subscribe(work);
+  // In a task of its own, so that a save shows before its upload is put together.
+  const unsubscribe = useOutbox.subscribe(debounce(work, 0, { signal: running.signal }));
   work();
 
   return {
