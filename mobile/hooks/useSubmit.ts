@@ -9,18 +9,19 @@ export function useSubmit<Body>(
   schema: z.ZodType<Body>,
   fields: unknown,
   send: (body: Body) => Promise<void>,
+  onError?: (error: Error) => void,
 ) {
   const [attempted, setAttempted] = useState(false);
-  const { mutate, isPending, error } = useMutation({ mutationFn: send });
+  const { mutate, isPending, error } = useMutation({ mutationFn: send, onError });
   const checked = schema.safeParse(fields);
 
   return {
     errors: fieldErrors(attempted ? checked.error : undefined),
     failure: error && messageOf(error),
     busy: isPending,
-    submit() {
+    submit(onSuccess?: () => void) {
       setAttempted(true);
-      if (checked.success) mutate(checked.data);
+      if (checked.success) mutate(checked.data, { onSuccess });
     },
   };
 }

@@ -10,12 +10,14 @@ import { useMe } from '@/stores/session';
 import { ProfileFields } from './ProfileFields';
 
 export function EditProfileScreen() {
-  const form = useProfileForm(useMe(), updateMe);
+  const form = useProfileForm(useMe(), async (fields) => {
+    const profile = await updateMe(fields);
+    void queryClient.invalidateQueries();
+    return profile;
+  });
   const leave = useLeaveGuard(form.changed);
 
-  async function save() {
-    if (!(await form.submit())) return;
-    void queryClient.invalidateQueries();
+  function finish() {
     toast('Profile saved');
     leave();
   }
@@ -24,7 +26,7 @@ export function EditProfileScreen() {
     <Screen
       background="surface"
       header={<Header title="Edit profile" />}
-      footer={<Button label="Save" busy={form.saving} onPress={save} />}
+      footer={<Button label="Save" busy={form.busy} onPress={() => form.submit(finish)} />}
     >
       <ProfileFields form={form} />
     </Screen>

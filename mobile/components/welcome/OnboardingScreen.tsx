@@ -26,7 +26,7 @@ export function OnboardingScreen() {
           Nestwick is for US adults. Tick the box to save.
         </Text>
       )}
-      <Button label="Save" disabled={!ageConfirmed} busy={form.saving} onPress={form.submit} />
+      <Button label="Save" disabled={!ageConfirmed} busy={form.busy} onPress={form.submit} />
     </>
   );
 
