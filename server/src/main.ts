@@ -35,6 +35,8 @@ if (migrations.length > 0) log.info({ migrations }, 'migrated');
 
 const stopSignal = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
 const parts = productionParts(settings, log);
+// The first search builds the gazetteer's index, which would hold up every request for a moment.
+await parts.geocoder.search('Austin');
 const server = await createServer(parts);
 const port = await server.listen(settings.PORT, settings.API_HOST);
 log.info({ host: settings.API_HOST, port }, 'listening');
