@@ -60,6 +60,8 @@ test('with no signal a pin is placed, stays put, shows as waiting, and the next 
   await expect(spotCard(page)).toContainText('At your position · GPS ±30 ft');
   await expectAccessible(page);
 
+  // The banner moves the map down, which mustn't happen halfway through the drag.
+  await expect(text(page, 'Offline')).toBeVisible();
   await dragMap(page, 80, 0);
   await expect(spotCard(page)).toContainText(/1[34]0 ft W of you/);
   await expect(spotCard(page)).not.toContainText('Austin');

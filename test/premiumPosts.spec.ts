@@ -3,12 +3,12 @@ import { answer, button, expect, loseSignal, ok, regainSignal, test, text } from
 import { addSampleClip, chooseSampleClip } from './support/media';
 import { expectUploaded, fillNest, notesField, saveAndUpload } from './support/posting';
 import { buyPremium, heading, leaveAndReturn } from './support/premium';
+import { postCount } from '../server/test/support/watchers';
 
 const VIDEO_HEADLINE = 'Keep the song, with video';
 const LIMIT_HEADLINE = 'Go beyond your 50 free posts';
 
 const newestPost = async (watcher) => (await ok(watcher.get('/me/posts'))).items[0];
-const postCount = async (watcher) => (await ok(watcher.get('/me'))).postCount;
 
 async function watcherWithPosts(server, length) {
   const watcher = await server.watcher();

@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, ok, refusal, useTestServer } from './support';
+import { postCount } from './support/watchers';
 
 const server = useTestServer();
 const NEEDS_PREMIUM = '402 premium_required';
 
 const times = (count: number, act) => Promise.all(Array.from({ length: count }, () => act()));
-const postCount = async (watcher) => (await ok(watcher.get('/me'))).postCount;
 
 describe('a free watcher', () => {
   test('can’t attach a clip, to a new post or an old one', async () => {

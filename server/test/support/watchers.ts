@@ -51,3 +51,5 @@ export async function onboard(server, { premium = false, moderator = false, ...p
   }
   return { ...watcher, displayName };
 }
+
+export const postCount = async (watcher) => (await ok(watcher.get('/me'))).postCount;
