@@ -12,8 +12,7 @@ import { CAMERA_MOVE_MS, type MapViewProps } from '@/services/device/mapView';
 import { LAND } from './basemapStyle';
 import { createMap, toMapLibreCamera } from './createMap';
 import { BY_APP, setZoomAnchor, watchLongPresses, watchMoves } from './gestures';
-import { GroundOverlay } from './GroundOverlay';
-import { PreviewMarker } from './PreviewMarker';
+import { MapOverlay } from './MapOverlay';
 
 const ignore = () => {};
 
@@ -67,8 +66,7 @@ export function PreviewMapView({
   };
   return (
     <div ref={container} className="preview-map" style={style as CSSProperties}>
-      {map && <GroundOverlay map={map} size={size} shapes={shapes} />}
-      {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
+      {map && <MapOverlay map={map} size={size} shapes={shapes} markers={markers} />}
     </div>
   );
 }

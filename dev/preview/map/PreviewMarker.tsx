@@ -1,47 +1,32 @@
-import { Marker, type Map as MapLibre } from 'maplibre-gl';
-import { memo, useLayoutEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
-import type { MapMarker } from '@/services/device/mapView';
+import { memo } from 'react';
+import { offsetOf } from '@/lib/map/mercator';
+import type { Camera, MapMarker } from '@/services/device/mapView';
 
 interface Props {
-  map: MapLibre;
   marker: MapMarker;
+  camera: Camera;
 }
 
-export const PreviewMarker = memo(function PreviewMarker({ map, marker }: Props) {
+export const PreviewMarker = memo(function PreviewMarker({ marker, camera }: Props) {
   const { point, label, view, size, anchor, layer, onPress } = marker;
-  const [placed] = useState(() =>
-    new Marker({ element: document.createElement('div'), anchor }).setLngLat(point),
-  );
-
-  useLayoutEffect(() => {
-    const element = placed.addTo(map).getElement();
-    // MapLibre calls every marker a button; the child says what this one is.
-    element.removeAttribute('role');
-    element.removeAttribute('aria-label');
-    return () => void placed.remove();
-  }, [map, placed]);
-
-  useLayoutEffect(
-    () => void placed.setLngLat([point.lng, point.lat]),
-    [placed, point.lat, point.lng],
-  );
-
-  useLayoutEffect(
-    () => placed.getElement().style.setProperty('z-index', String(layer)),
-    [placed, layer],
-  );
-
-  return createPortal(
-    onPress ? (
-      <button type="button" aria-label={label} style={size} onClick={onPress}>
-        {view}
-      </button>
-    ) : (
-      <div role="img" aria-label={label} style={size}>
-        {view}
-      </div>
-    ),
-    placed.getElement(),
+  const { x, y } = offsetOf(point, camera);
+  const shared = {
+    className: 'marker',
+    'aria-label': label,
+    style: {
+      ...size,
+      left: Math.round(x - size.width / 2),
+      top: Math.round(y - size.height / (anchor === 'bottom' ? 1 : 2)),
+      zIndex: layer,
+    },
+  };
+  return onPress ? (
+    <button type="button" onClick={onPress} {...shared}>
+      {view}
+    </button>
+  ) : (
+    <div role="img" {...shared}>
+      {view}
+    </div>
   );
 });

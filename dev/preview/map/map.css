@@ -6,18 +6,23 @@
   user-select: none;
 }
 
-.preview-map .ground-overlay {
+.preview-map .overlay {
   position: absolute;
   pointer-events: none;
   will-change: transform;
 }
 
-.preview-map .maplibregl-marker {
-  pointer-events: none;
+.preview-map .middle {
+  position: absolute;
+  top: 50%;
+  left: 50%;
 }
 
-.preview-map .maplibregl-marker > button {
-  display: block;
+.preview-map .marker {
+  position: absolute;
+}
+
+.preview-map button.marker {
   padding: 0;
   border: 0;
   background: none;
@@ -25,7 +30,7 @@
   pointer-events: auto;
 }
 
-.preview-map .maplibregl-marker > button:active {
+.preview-map button.marker:active {
   opacity: 0.75;
 }
 
