@@ -9,7 +9,6 @@ import type { DemoSpecies } from './drawings/plates';
 import type { Random } from '../random';
 
 export const HOUR_MS = 3_600_000;
-
 export const HISTORY_DAYS = 365;
 
 const SITE_SPREAD_DEGREES = 0.0014;

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** One function that always runs the latest `callback`. React never refreshes useEffectEvent in a memo. */
-export function useSteadyCallback<Given, Result>(callback: (given: Given) => Result) {
+export function useSteadyCallback<Result, Given = void>(callback: (given: Given) => Result) {
   const latest = useRef(callback);
   useLayoutEffect(() => {
     latest.current = callback;

@@ -34,5 +34,11 @@ export type ReplyOf<E extends Endpoint> = E extends { response: infer Schema }
   ? z.output<Schema>
   : undefined;
 
+/** The endpoint's path, with each `:name` filled in. */
+export const pathOf = ({ path }: Endpoint, params: unknown) =>
+  path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String((params as Record<string, string>)[name])),
+  );
+
 export const defineEndpoints = <const Group extends Record<string, Endpoint>>(group: Group) =>
   group;

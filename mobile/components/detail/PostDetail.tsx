@@ -1,5 +1,4 @@
 import type { Post } from '@nestwick/contract';
-
 import { LikeCommentBar } from '@/components/comments/LikeCommentBar';
 import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { Notice } from '@/components/common/Notice';

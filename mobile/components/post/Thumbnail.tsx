@@ -24,7 +24,6 @@ export function Thumbnail({ post }: Props) {
           accessibilityLabel=""
           source={pictureSource(post.thumbUrl)}
           recyclingKey={post.id}
-
           onError={() => setFailedUrl(post.thumbUrl)}
           style={StyleSheet.absoluteFill}
         />

@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={active}
             aria-label={count ? `${title}, ${formatCount(count, 'request')}` : title}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => active || navigation.navigate(name)}
             style={styles.tab}
           >
             <Glyph color={colors[ink]} fill={active ? colors.sky : undefined} />

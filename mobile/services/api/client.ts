@@ -2,6 +2,7 @@ import {
   type Endpoint,
   errorBodySchema,
   type ErrorCode,
+  pathOf,
   type ReplyOf,
   type SentTo,
 } from '@nestwick/contract';
@@ -47,7 +48,7 @@ export async function call<E extends Endpoint>(
 }
 
 async function exchange(
-  { method, path }: Endpoint,
+  endpoint: Endpoint,
   { params = {}, query, body }: { params?: unknown; query?: unknown; body?: unknown },
   token: string | null,
   { signal, form, onProgress }: CallOptions,
@@ -62,11 +63,9 @@ async function exchange(
   abortOnceStalled();
   try {
     return await axios({
-      method,
+      method: endpoint.method,
       baseURL: services().apiUrl,
-      url: path.replace(/:(\w+)/g, (_, name: string) =>
-        encodeURIComponent(String((params as Record<string, string>)[name])),
-      ),
+      url: pathOf(endpoint, params),
       params: query,
       data: form ?? body,
       headers: {
